@@ -1,0 +1,36 @@
+import { createSnapshot } from '../players/playerSchema.js';
+import { countGoalkeepers } from '../players/roster.js';
+import { assignToTeam, getTeamPlayers, removeFromTeams, updateSplit } from './setup.js';
+import { validateMatchSize, validateTeams } from './setupRules.js';
+
+/** Returns the smallest teams; for a goalkeeper, only those without one when there are any. */
+function listCandidateTeams(setup, player) {
+  const smallestSize = Math.min(...setup.teams.map((team) => team.playerIds.length));
+  const smallestTeams = setup.teams.filter((team) => team.playerIds.length === smallestSize);
+  const teamPlayers = getTeamPlayers(setup);
+  const openTeams = smallestTeams.filter((team) => countGoalkeepers(teamPlayers[team.index]) === 0);
+  return player.isGoalkeeper && openTeams.length > 0 ? openTeams : smallestTeams;
+}
+
+/** Adds `player`, who is not in the setup, to the candidate team that leaves the smallest gap. */
+export function addLatePlayer(setup, player) {
+  const players = [...setup.players, createSnapshot(player)];
+  validateMatchSize(players.length);
+
+  const bestSetup = listCandidateTeams(setup, player)
+    .map((team) => assignToTeam(setup.teams, player.id, team.index))
+    .map((teams) => updateSplit(setup, { players, teams }))
+    .reduce((best, candidate) => (candidate.gap < best.gap ? candidate : best));
+  validateTeams(bestSetup.teams);
+  return bestSetup;
+}
+
+/** Removes a player from the setup and moves nobody else. */
+export function removePlayer(setup, playerId) {
+  const teams = removeFromTeams(setup.teams, playerId);
+  validateTeams(teams);
+  return updateSplit(setup, {
+    teams,
+    players: setup.players.filter((player) => player.id !== playerId),
+  });
+}
