@@ -1,0 +1,46 @@
+import { insertByName } from '../../features/players/sortPlayers.js';
+
+export const UNDO_TIMEOUT_MS = 5000;
+
+/**
+ * A deleted player or saved setup leaves the state at once and waits in pendingDeletion. It leaves
+ * storage when the deletion completes.
+ */
+export function createDeletionActions({ getState, setState, applyChanges, writer }) {
+  let completionTimeout;
+
+  function completeDeletion() {
+    const { pendingDeletion } = getState();
+    if (!pendingDeletion) return;
+    clearTimeout(completionTimeout);
+    setState({ pendingDeletion: null });
+    writer.scheduleWrite(pendingDeletion.key);
+  }
+
+  function startDeletion(key, id) {
+    const entries = getState()[key];
+    const entry = entries.find((candidate) => candidate.id === id);
+    if (!entry) return;
+    completeDeletion();
+    applyChanges({
+      [key]: entries.filter((candidate) => candidate !== entry),
+      pendingDeletion: { key, entry },
+    });
+    completionTimeout = setTimeout(completeDeletion, UNDO_TIMEOUT_MS);
+  }
+
+  return {
+    completeDeletion,
+    deletePlayer: (playerId) => startDeletion('players', playerId),
+    deleteSavedSetup: (setupId) => startDeletion('setups', setupId),
+
+    undoDeletion() {
+      const { pendingDeletion, players, setups } = getState();
+      if (!pendingDeletion) return;
+      clearTimeout(completionTimeout);
+      const { key, entry } = pendingDeletion;
+      const entries = key === 'players' ? insertByName(players, entry) : [...setups, entry];
+      applyChanges({ [key]: entries, pendingDeletion: null });
+    },
+  };
+}
