@@ -1,0 +1,32 @@
+import { useContext } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { colors } from '../theme/colors.js';
+import { TEXT_VARIANTS } from '../theme/typography.js';
+import { CaptureContext } from './CaptureContext.js';
+
+export function AppText({ variant = 'body', color = colors.text, isCentered, style, ...props }) {
+  const isCaptured = useContext(CaptureContext);
+  const { style: variantStyle, maxFontScale } = TEXT_VARIANTS[variant];
+  return (
+    <Text
+      allowFontScaling={!isCaptured}
+      maxFontSizeMultiplier={maxFontScale}
+      style={[isCentered ? styles.centered : styles.start, variantStyle, { color }, style]}
+      {...props}
+    />
+  );
+}
+
+export function Caption(props) {
+  return <AppText variant="caption" color={colors.textSecondary} {...props} />;
+}
+
+export function Overline(props) {
+  return <AppText variant="overline" color={colors.textSecondary} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  // An explicit side keeps a right-to-left name in line with the rows around it.
+  start: { flexShrink: 1, textAlign: 'left' },
+  centered: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, createTintStyle } from '../theme/colors.js';
+import { radii } from '../theme/layout.js';
+import { AppText } from './AppText.js';
+import { extractInitials } from './extractInitials.js';
+
+export function Avatar({ name, isDimmed }) {
+  const color = isDimmed ? colors.textSecondary : colors.accent;
+  return (
+    <View aria-hidden style={[styles.circle, createTintStyle(color)]}>
+      <AppText variant="labelSmall" color={color} allowFontScaling={false}>
+        {extractInitials(name)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+});

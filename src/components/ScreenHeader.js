@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme/layout.js';
+import { AppText } from './AppText.js';
+import { IconButton } from './IconButton.js';
+import { ChevronLeftIcon } from './icons.js';
+import { Column, Row } from './Stack.js';
+
+/** A tab's large title, or with onBack a stack screen's smaller one. `children` are its actions. */
+export function ScreenHeader({ title, subtitle, onBack, children }) {
+  return (
+    <Row gap={onBack ? 'xs' : 'sm'} style={onBack && styles.withBackButton}>
+      {onBack && (
+        <IconButton label="Back" icon={ChevronLeftIcon} variant="plain" onPress={onBack} />
+      )}
+      <Column fills>
+        <AppText variant={onBack ? 'title' : 'screenTitle'} role="heading">
+          {title}
+        </AppText>
+        {subtitle}
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  withBackButton: { minHeight: 50, marginLeft: -spacing.md },
+});

@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+import { radii } from '../theme/layout.js';
+import { getTeamPalette } from '../theme/teamPalette.js';
+
+/** Returns a fill in the team's color, with a light edge when the color is close to the screen's. */
+export function createTeamFillStyle(teamColor) {
+  const { fill, edge } = getTeamPalette(teamColor).kit;
+  return { backgroundColor: fill, borderColor: edge, borderWidth: 1 };
+}
+
+/** `shape` is 'dot' or 'bar'. */
+export function TeamColorMark({ color, shape }) {
+  return <View style={[styles[shape], createTeamFillStyle(color)]} />;
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 12, height: 12, borderRadius: radii.pill },
+  bar: { height: 5, borderRadius: radii.pill },
+});

@@ -1,0 +1,50 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../theme/layout.js';
+import { AppText } from '../AppText.js';
+import { IconButton } from '../IconButton.js';
+import { ChevronLeftIcon, XIcon } from '../icons.js';
+import { Column, Row } from '../Stack.js';
+
+/** `title` is text or an element. Only `children` scroll, so the keyboard never hides the footer. */
+export function SheetLayout({ title, headerAction, footer, onBack, onClose, children }) {
+  return (
+    <>
+      <Row gap="xs" style={[styles.header, onBack && styles.withBackButton]}>
+        {onBack && (
+          <IconButton label="Back" icon={ChevronLeftIcon} variant="plain" onPress={onBack} />
+        )}
+        <Column fills>
+          {typeof title === 'string' ? (
+            <AppText variant="title" role="heading">
+              {title}
+            </AppText>
+          ) : (
+            title
+          )}
+        </Column>
+        {headerAction}
+        <IconButton label="Close" icon={XIcon} variant="subtle" onPress={onClose} />
+      </Row>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer && (
+        <Column gap="sm" style={styles.footer}>
+          {footer}
+        </Column>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.md, paddingLeft: 20, paddingRight: spacing.sm },
+  withBackButton: { paddingLeft: spacing.xs },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: 20,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  footer: { paddingHorizontal: 20, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

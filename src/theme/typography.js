@@ -1,0 +1,49 @@
+import { Cinzel_700Bold } from '@expo-google-fonts/cinzel/700Bold';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Rajdhani_700Bold } from '@expo-google-fonts/rajdhani/700Bold';
+
+export const FONT_FILES = { Cinzel_700Bold, Inter_400Regular, Inter_600SemiBold, Rajdhani_700Bold };
+
+// Rajdhani lacks Cyrillic, Greek and Vietnamese, so text that users type is always set in Inter.
+export const fonts = {
+  display: 'Rajdhani_700Bold',
+  regular: 'Inter_400Regular',
+  semibold: 'Inter_600SemiBold',
+  wordmark: 'Cinzel_700Bold',
+};
+
+/** Reading text follows the system text size up to 200%. Display text is large already. */
+export const MAX_FONT_SCALE = 2;
+const MAX_DISPLAY_FONT_SCALE = 1.3;
+
+function defineVariant(fontFamily, fontSize, lineHeight, style) {
+  const isDisplay = fontFamily === fonts.display || fontFamily === fonts.wordmark;
+  return {
+    style: { fontFamily, fontSize, lineHeight, ...style },
+    maxFontScale: isDisplay ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE,
+  };
+}
+
+const createCapitals = (letterSpacing) => ({ letterSpacing, textTransform: 'uppercase' });
+
+export const TEXT_VARIANTS = {
+  screenTitle: defineVariant(fonts.display, 32, 38, createCapitals(1.5)),
+  title: defineVariant(fonts.display, 22, 28, createCapitals(1.2)),
+  button: defineVariant(fonts.display, 18, 22, createCapitals(1.4)),
+  buttonSmall: defineVariant(fonts.display, 16, 20, createCapitals(0.7)),
+  figureLarge: defineVariant(fonts.display, 36, 42),
+  figure: defineVariant(fonts.display, 24, 30),
+  figureSmall: defineVariant(fonts.display, 18, 22),
+  wordmark: defineVariant(fonts.wordmark, 19, 26, { letterSpacing: 1 }),
+  wordmarkLarge: defineVariant(fonts.wordmark, 28, 36, { letterSpacing: 1 }),
+
+  headingLarge: defineVariant(fonts.semibold, 23, 30),
+  heading: defineVariant(fonts.semibold, 18, 24),
+  label: defineVariant(fonts.semibold, 15, 20),
+  labelSmall: defineVariant(fonts.semibold, 14, 19),
+  body: defineVariant(fonts.regular, 14, 19),
+  caption: defineVariant(fonts.regular, 13, 18),
+  overline: defineVariant(fonts.semibold, 12, 16, createCapitals(1.4)),
+  tag: defineVariant(fonts.semibold, 11, 14),
+};
