@@ -101,7 +101,7 @@ export default [
       // The resolver does not read package export maps; the bundler checks those subpaths.
       'import/no-unresolved': [
         'error',
-        { ignore: ['^lucide-react-native/', '^pure-rand/', '^react-native-gesture-handler/'] },
+        { ignore: ['^lucide-react-native/', '^pure-rand/', '^react-native-gesture-handler/', '^expo-status-bar$'] },
       ],
       'import/order': [
         'error',
@@ -130,7 +130,7 @@ export default [
   },
   { files: JEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['*.config.js', 'scripts/**/*.js', 'e2e/**/*.js', 'dev/**/*.js'],
+    files: ['*.config.js', 'scripts/**/*.js', 'e2e/**/*.js', 'dev/**/*.{js,cjs}'],
     languageOptions: { globals: { ...globals.node, ...globals.browser } },
   },
 ];

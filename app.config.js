@@ -1,0 +1,68 @@
+const BACKGROUND_COLOR = '#0A0F1E';
+const APPLICATION_ID = 'com.levelkick.app';
+
+// A development build loads its JavaScript from Metro, so it alone keeps the network permission.
+const isDevelopmentBuild = process.env.LEVELKICK_DEVELOPMENT_BUILD === '1';
+
+const UNUSED_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+];
+const NETWORK_PERMISSIONS = [
+  'android.permission.INTERNET',
+  'android.permission.ACCESS_NETWORK_STATE',
+];
+
+/** The system APIs that React Native, Expo and AsyncStorage call, with Apple's reason codes. */
+const ACCESSED_API_REASONS = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1'],
+  SystemBootTime: ['35F9.1'],
+  DiskSpace: ['E174.1'],
+};
+
+export default {
+  name: 'Levelkick',
+  slug: 'levelkick',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // "Save Image" in the share sheet needs this entry.
+      NSPhotoLibraryAddUsageDescription: 'Saves the image of your teams to your photos.',
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([name, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${name}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    blockedPermissions: [...UNUSED_PERMISSIONS, ...(isDevelopmentBuild ? [] : NETWORK_PERMISSIONS)],
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BACKGROUND_COLOR,
+    },
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BACKGROUND_COLOR },
+    ],
+  ],
+};

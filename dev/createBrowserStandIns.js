@@ -1,0 +1,59 @@
+import { loadAsync } from 'expo-font';
+import { captureRef } from 'react-native-view-shot';
+import { FONT_FILES } from '../src/theme/typography.js';
+
+/**
+ * Loads the fonts from memory, as a phone loads them from its bundle. The browser capture clones
+ * the page, and the clone would otherwise request each font file again.
+ */
+async function loadFontsIntoMemory() {
+  const entries = Object.entries(FONT_FILES).map(async ([fontFamily, url]) => {
+    const response = await fetch(url);
+    return [fontFamily, URL.createObjectURL(await response.blob())];
+  });
+  await loadAsync(Object.fromEntries(await Promise.all(entries)));
+}
+
+function downloadFile(fileName, url) {
+  Object.assign(document.createElement('a'), { download: fileName, href: url }).click();
+}
+
+function selectFile() {
+  const input = Object.assign(document.createElement('input'), { type: 'file' });
+  return new Promise((resolve) => {
+    input.addEventListener('change', () => resolve(input.files[0]));
+    input.addEventListener('cancel', () => resolve(null));
+    input.click();
+  });
+}
+
+/** Resolves to the services that a browser lacks. Sharing or saving a file downloads it. */
+export async function createBrowserStandIns() {
+  await loadFontsIntoMemory();
+  const urlByFileName = new Map();
+  const createTextUrl = (text) => URL.createObjectURL(new Blob([text]));
+
+  return {
+    playHaptic() {},
+    async captureView(view, fileName) {
+      urlByFileName.set(fileName, await captureRef(view, { format: 'png', result: 'data-uri' }));
+      return fileName;
+    },
+    async writeSharedFile(fileName, text) {
+      urlByFileName.set(fileName, createTextUrl(text));
+      return fileName;
+    },
+    deleteSharedFiles: async () => urlByFileName.clear(),
+    shareFile: async (fileName) => downloadFile(fileName, urlByFileName.get(fileName)),
+    async saveToDirectory(fileName, mimeType, text) {
+      downloadFile(fileName, createTextUrl(text));
+      return true;
+    },
+    async pickFile(validateSize) {
+      const file = await selectFile();
+      if (!file) return null;
+      validateSize(file.size);
+      return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { FolderIcon, ShareIcon } from '../../components/icons.js';
+import { MenuRow } from '../../components/MenuRow.js';
+import { BottomSheet } from '../../components/sheet/BottomSheet.js';
+import { useSheet } from '../../components/sheet/useSheet.js';
+import { Column } from '../../components/Stack.js';
+
+export function ExportSheet({ onShare, onSave, onClosed }) {
+  const sheet = useSheet(onClosed);
+  return (
+    <BottomSheet sheet={sheet} title="Export players">
+      <Column>
+        <MenuRow
+          isFirst
+          icon={ShareIcon}
+          title="Share the file"
+          description="Send it with another app"
+          onPress={() => sheet.close(onShare)}
+        />
+        <MenuRow
+          icon={FolderIcon}
+          title="Save to a folder"
+          description="Choose where to keep it"
+          onPress={() => sheet.close(onSave)}
+        />
+      </Column>
+    </BottomSheet>
+  );
+}

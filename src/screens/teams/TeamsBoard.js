@@ -1,0 +1,36 @@
+import { memo } from 'react';
+import { useIsNarrow } from '../../components/useIsNarrow.js';
+import { createLineups } from '../../features/setups/lineup.js';
+import { hasLocks } from '../../features/setups/setup.js';
+import { BalanceCard } from './board/BalanceCard.js';
+import { TeamGrid } from './board/TeamGrid.js';
+
+function describeProof(setup) {
+  if (!setup.isMinimumGap) return null;
+  return hasLocks(setup) ? 'No fairer split exists with these locks' : 'No fairer split exists';
+}
+
+/** The balance and the teams. It is memoized, so that opening a sheet does not render it again. */
+export const TeamsBoard = memo(function TeamsBoardView({
+  setup,
+  view,
+  onTeamPress,
+  onPlayerPress,
+}) {
+  const isNarrow = useIsNarrow();
+  const { balance, lineups } = createLineups(setup, { isRanked: true });
+
+  return (
+    <>
+      <BalanceCard balance={balance} lineups={lineups} proofText={describeProof(setup)} />
+      <TeamGrid
+        lineups={lineups}
+        view={view}
+        columnCount={view === 'pitch' || isNarrow ? 1 : 2}
+        showsRatings
+        onTeamPress={onTeamPress}
+        onPlayerPress={onPlayerPress}
+      />
+    </>
+  );
+});

@@ -1,0 +1,139 @@
+import { useCallback, useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import {
+  BookmarkIcon,
+  ListIcon,
+  ShirtIcon,
+  SlidersHorizontalIcon,
+  UserPlusIcon,
+} from '../../components/icons.js';
+import { ScreenScrollView } from '../../components/ScreenFrame.js';
+import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { Column, Row } from '../../components/Stack.js';
+import { TextButton } from '../../components/TextButton.js';
+import { fitsPitch } from '../../features/setups/lineup.js';
+import { useServices } from '../../services/ServicesContext.js';
+import { useActions, useAppState } from '../../store/StoreContext.js';
+import { AppScreen } from '../shared/AppScreen.js';
+import { attemptAction } from '../shared/ruleMessages.js';
+import { useSnackbar } from '../shared/useSnackbar.js';
+import { useImageShare } from './image/useImageShare.js';
+import { LatePlayerSheet } from './sheets/LatePlayerSheet.js';
+import { PlayerActionSheet } from './sheets/PlayerActionSheet.js';
+import { RandomnessSheet } from './sheets/RandomnessSheet.js';
+import { SaveSetupSheet } from './sheets/SaveSetupSheet.js';
+import { TeamStyleSheet } from './sheets/TeamStyleSheet.js';
+import { describeShuffleResult, describeUnchangedShuffle } from './shuffleMessages.js';
+import { TeamsBoard } from './TeamsBoard.js';
+import { TeamsFooter } from './TeamsFooter.js';
+
+const VIEW_OPTIONS = [
+  { value: 'list', label: 'List view', icon: ListIcon },
+  { value: 'pitch', label: 'Pitch view', icon: ShirtIcon },
+];
+
+export function TeamsScreen({ navigation }) {
+  const { playHaptic } = useServices();
+  const { shuffleCurrentSetup, undoSetupChange, updateSettings } = useActions();
+  const setup = useAppState((state) => state.currentSetup);
+  const preferredView = useAppState((state) => state.settings.teamsView);
+  const view = fitsPitch(setup) ? preferredView : 'list';
+  const imageShare = useImageShare(setup, view);
+  const [message, showMessage] = useSnackbar();
+  const [activeSheet, setActiveSheet] = useState(null); // { Sheet, props }
+
+  const openSheet = useCallback(
+    (Sheet, props) => {
+      showMessage(null);
+      setActiveSheet({ Sheet, props });
+    },
+    [showMessage],
+  );
+  const openTeam = useCallback(
+    (teamIndex) => openSheet(TeamStyleSheet, { teamIndex }),
+    [openSheet],
+  );
+  const openPlayer = useCallback(
+    (playerId) => openSheet(PlayerActionSheet, { playerId }),
+    [openSheet],
+  );
+  const openRandomness = () => openSheet(RandomnessSheet, { onShuffle: shuffleTeams });
+
+  function shuffleTeams() {
+    const { setup: shuffledSetup, isChanged } = shuffleCurrentSetup();
+    playHaptic();
+    if (isChanged) {
+      showMessage(null);
+      AccessibilityInfo.announceForAccessibility(describeShuffleResult(shuffledSetup));
+    } else {
+      const action = { label: 'Randomness', onPress: openRandomness };
+      showMessage(describeUnchangedShuffle(shuffledSetup), action);
+    }
+  }
+
+  function undoChange() {
+    undoSetupChange();
+    showMessage('Change undone');
+  }
+
+  const header = (
+    <ScreenHeader title="Teams" onBack={navigation.goBack}>
+      <Row>
+        {fitsPitch(setup) && (
+          <SegmentedControl
+            label="View"
+            isIconOnly
+            options={VIEW_OPTIONS}
+            value={view}
+            onChange={(teamsView) =>
+              attemptAction(() => updateSettings({ teamsView }), showMessage)
+            }
+          />
+        )}
+        <TextButton label="Save" icon={BookmarkIcon} onPress={() => openSheet(SaveSetupSheet)} />
+      </Row>
+    </ScreenHeader>
+  );
+
+  return (
+    <Column fills>
+      {imageShare.imageElement}
+      <AppScreen
+        message={message}
+        header={header}
+        footer={
+          <TeamsFooter imageShare={imageShare} onUndo={undoChange} onShuffle={shuffleTeams} />
+        }
+      >
+        <ScreenScrollView>
+          <TeamsBoard setup={setup} view={view} onTeamPress={openTeam} onPlayerPress={openPlayer} />
+          <Row isSpread style={styles.links}>
+            <TextButton
+              label="Add a late player"
+              icon={UserPlusIcon}
+              onPress={() => openSheet(LatePlayerSheet)}
+            />
+            <TextButton
+              label={`Randomness ${setup.randomness}%`}
+              icon={SlidersHorizontalIcon}
+              onPress={openRandomness}
+            />
+          </Row>
+        </ScreenScrollView>
+      </AppScreen>
+      {activeSheet && (
+        <activeSheet.Sheet
+          setup={setup}
+          onMessage={showMessage}
+          onClosed={() => setActiveSheet(null)}
+          {...activeSheet.props}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexWrap: 'wrap', rowGap: 0, marginTop: -6 },
+});
