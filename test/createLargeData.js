@@ -1,7 +1,9 @@
 import { createPlayer } from './createPlayers.js';
 import { createGeneratedSetup } from './createSetups.js';
 
-const FIRST_NAMES = 'Ana Ben Chloé Dani Emre Femi Gus Hana Ivo Jo Kai Lena Max Noor Omar'.split(' ');
+const FIRST_NAMES = 'Ana Ben Chloé Dani Emre Femi Gus Hana Ivo Jo Kai Lena Max Noor Omar'.split(
+  ' ',
+);
 const SYLLABLES = 'ba de fi go ka lu ma no pi ro sa te vi'.split(' ');
 
 /** Returns playerCount players with UUID-length ids, of whom the first availableCount are selected. */

@@ -11,7 +11,7 @@ export function AppText({ variant = 'body', color = colors.text, isCentered, sty
     <Text
       allowFontScaling={!isCaptured}
       maxFontSizeMultiplier={maxFontScale}
-      style={[isCentered ? styles.centered : styles.start, variantStyle, { color }, style]}
+      style={[styles.text, isCentered && styles.centered, variantStyle, { color }, style]}
       {...props}
     />
   );
@@ -27,6 +27,6 @@ export function Overline(props) {
 
 const styles = StyleSheet.create({
   // An explicit side keeps a right-to-left name in line with the rows around it.
-  start: { flexShrink: 1, textAlign: 'left' },
-  centered: { flexShrink: 1, textAlign: 'center' },
+  text: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
+  centered: { textAlign: 'center' },
 });

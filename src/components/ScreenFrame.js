@@ -1,9 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors } from '../theme/colors.js';
+import { applyAlpha, colors } from '../theme/colors.js';
 import { spacing } from '../theme/layout.js';
 import { Column } from './Stack.js';
+
+const FOOTER_FADE_COLORS = [applyAlpha(colors.screen, 0), colors.screen];
 
 /** The content padding for a screen's scroll view or list. */
 export const screenContentStyle = {
@@ -22,13 +24,14 @@ export function ScreenFrame({ header, footer, overlay, hasTabBar, children }) {
   const paddingBottom = hasTabBar ? 0 : insets.bottom;
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top + spacing.sm, paddingBottom }]}>
+    <View style={[styles.screen, { paddingTop: insets.top + spacing.xs, paddingBottom }]}>
       <LinearGradient colors={[colors.screenTop, colors.screen]} style={styles.gradient} />
       <Column gap="sm" style={styles.header}>
         {header}
       </Column>
       <Column fills>
         {children}
+        {footer && <LinearGradient colors={FOOTER_FADE_COLORS} style={styles.footerFade} />}
         <Column gap="sm" style={styles.overlay}>
           {overlay}
         </Column>
@@ -46,6 +49,14 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.screen },
   gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 320 },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  footerFade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: spacing.md,
+    pointerEvents: 'none',
+  },
   overlay: {
     position: 'absolute',
     left: spacing.lg,
@@ -53,5 +64,5 @@ const styles = StyleSheet.create({
     bottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

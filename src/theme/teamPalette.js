@@ -2,6 +2,7 @@ import Color from 'color';
 import { colors } from './colors.js';
 
 const MIN_EDGE_CONTRAST = 2;
+const MIN_TINT_CONTRAST = 1.3;
 const MIN_KIT_DISTANCE = 140;
 const HEADER_TINT = 0.13;
 
@@ -37,10 +38,14 @@ export function getTeamPalette(teamColor) {
   if (!paletteByColor.has(teamColor)) {
     const color = Color(teamColor);
     const resemblesAmber = calculateDistance(color, Color(colors.warning)) < MIN_KIT_DISTANCE;
+    const kit = createKit(teamColor);
+    // A near-black tint would leave the header the same color as the card.
+    const tint =
+      color.contrast(Color(colors.card)) < MIN_TINT_CONTRAST ? Color(colors.control) : color;
     paletteByColor.set(teamColor, {
-      kit: createKit(teamColor),
+      kit,
       goalkeeperKit: createKit(resemblesAmber ? colors.accent : colors.warning),
-      headerFill: Color(colors.card).mix(color, HEADER_TINT).hex(),
+      headerFill: Color(colors.card).mix(tint, HEADER_TINT).hex(),
     });
   }
   return paletteByColor.get(teamColor);

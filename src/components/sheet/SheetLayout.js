@@ -38,7 +38,7 @@ export function SheetLayout({ title, headerAction, footer, onBack, onClose, chil
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.md, paddingLeft: 20, paddingRight: spacing.sm },
+  header: { paddingTop: 14, paddingBottom: spacing.xs, paddingLeft: 20, paddingRight: spacing.sm },
   withBackButton: { paddingLeft: spacing.xs },
   content: {
     gap: spacing.md,

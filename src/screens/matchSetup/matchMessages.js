@@ -21,7 +21,7 @@ export function formatSplit(playerCount, teamCount) {
 export function describeBlocker(playerCount, teamCount) {
   const missingCount = teamCount * MIN_TEAM_SIZE - playerCount;
   if (missingCount > 0) {
-    return `Select ${formatCount(missingCount, 'more player')}. Each team needs at least ${MIN_TEAM_SIZE}.`;
+    return `Select ${formatCount(missingCount, 'more player')}. Each team needs at least ${MIN_TEAM_SIZE} players.`;
   }
   if (playerCount > MAX_MATCH_SIZE) {
     return `A match can have up to ${MAX_MATCH_SIZE} players. Deselect ${formatCount(playerCount - MAX_MATCH_SIZE, 'player')}.`;

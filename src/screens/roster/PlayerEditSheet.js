@@ -20,7 +20,7 @@ import { useNameValidation } from '../shared/useNameValidation.js';
 const FIELD_NAMES = Object.keys(NEW_PLAYER_FIELDS);
 
 /** Edits `player`, or without one adds players, the first of them named initialName. */
-export function PlayerEditSheet({ player, initialName = '', onClosed }) {
+export function PlayerEditSheet({ player, initialName = '', onMessage, onClosed }) {
   const sheet = useSheet(onClosed);
   const { savePlayer, deletePlayer } = useActions();
   const roster = useAppState((state) => state.players);
@@ -45,6 +45,11 @@ export function PlayerEditSheet({ player, initialName = '', onClosed }) {
     setErrorMessage(null);
     if (!validateName()) focusName();
     else attemptAction(() => onSaved(savePlayer(fields, player?.id)), setErrorMessage);
+  }
+
+  function finishEditing(savedPlayer) {
+    // A new row can be out of sight in a long list, so the addition is confirmed in words.
+    sheet.close(player ? undefined : () => onMessage(`${savedPlayer.name} added`));
   }
 
   function startNextPlayer(savedPlayer) {
@@ -92,7 +97,7 @@ export function PlayerEditSheet({ player, initialName = '', onClosed }) {
                 onPress={() => saveFields(startNextPlayer)}
               />
             )}
-            <ActionButton label="Save" flex={1} onPress={() => saveFields(() => sheet.close())} />
+            <ActionButton label="Save" flex={1} onPress={() => saveFields(finishEditing)} />
           </Row>
         </>
       }

@@ -109,7 +109,13 @@ export function RosterScreen({ navigation }) {
         <EmptyRoster isImporting={isImporting} onAdd={addPlayer} onImport={startImport} />
       )}
       {hasPlayers && <PlayerBrowser players={players} onAdd={addPlayer} onEdit={editPlayer} />}
-      {editorProps && <PlayerEditSheet {...editorProps} onClosed={() => setEditorProps(null)} />}
+      {editorProps && (
+        <PlayerEditSheet
+          {...editorProps}
+          onMessage={showMessage}
+          onClosed={() => setEditorProps(null)}
+        />
+      )}
       {importSheet}
     </AppScreen>
   );

@@ -16,7 +16,7 @@ async function readRawValues(storage, keys) {
 export function createLoadActions({ getState, setState, writer, storage, migrations }) {
   const schemaVersion = getSchemaVersion(migrations);
 
-  function loadRawValue(key, rawValue, storedVersion) {
+  function loadRawValue(key, rawValue, { storedVersion, isVersionKnown }) {
     const { value, isCorrupt } = parseStoredValue(key, rawValue, storedVersion, migrations);
     setState({ [key]: value, unreadKeys: getState().unreadKeys.filter((other) => other !== key) });
 
@@ -24,7 +24,8 @@ export function createLoadActions({ getState, setState, writer, storage, migrati
       const recoveryKey = createRecoveryKey(key, new Date().toISOString());
       const corruptValue = { sourceKey: key, recoveryKey, rawValue };
       writer.requireRecoveryCopy(corruptValue);
-      writer.scheduleWrite(key);
+      // Without the settings, a value of a newer schema is indistinguishable from a corrupt one.
+      if (isVersionKnown) writer.scheduleWrite(key);
       setState({ corruptValues: [...getState().corruptValues, corruptValue] });
     }
   }
@@ -51,7 +52,10 @@ export function createLoadActions({ getState, setState, writer, storage, migrati
       return undefined;
     }
 
-    for (const [key, rawValue] of rawValueByKey) loadRawValue(key, rawValue, storedVersion);
+    const isVersionKnown =
+      rawValueByKey.has('settings') || !getState().unreadKeys.includes('settings');
+    for (const [key, rawValue] of rawValueByKey)
+      loadRawValue(key, rawValue, { storedVersion, isVersionKnown });
     setState({ loadStatus: 'ready' });
     return completeMigration();
   }

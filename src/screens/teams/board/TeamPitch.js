@@ -10,7 +10,7 @@ import { getTeamPalette } from '../../../theme/teamPalette.js';
 import { PitchMarkings } from './PitchMarkings.js';
 import { PlayerTarget } from './PlayerTarget.js';
 
-const SHIRT_SIZE = 42;
+const SHIRT_SIZE = 38;
 
 function getShirtLabel(player, isInGoal, showsRatings) {
   if (showsRatings) return player.rating;
@@ -82,7 +82,7 @@ export function TeamPitch({ lineup, isFlipped, showsRatings, onPlayerPress }) {
 }
 
 const styles = StyleSheet.create({
-  pitch: { flexGrow: 1, minHeight: 190, gap: spacing.xs, padding: 10 },
+  pitch: { flexGrow: 1, minHeight: 188, gap: spacing.xs, padding: spacing.sm },
   field: { flexGrow: 1, justifyContent: 'space-around', gap: spacing.xs },
   reversed: { flexDirection: 'column-reverse' },
   row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs, minHeight: 28 },

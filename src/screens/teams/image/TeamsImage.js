@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText.js';
 import { CaptureContext } from '../../../components/CaptureContext.js';
 import { Column } from '../../../components/Stack.js';
 import { Wordmark } from '../../../components/Wordmark.js';
 import { createLineups } from '../../../features/setups/lineup.js';
 import { colors } from '../../../theme/colors.js';
 import { spacing } from '../../../theme/layout.js';
-import { formatSetupDetails, formatSetupTitle } from '../../shared/format.js';
 import { BalanceCard } from '../board/BalanceCard.js';
 import { TeamGrid } from '../board/TeamGrid.js';
+import { ImageBanner } from './ImageBanner.js';
 
 /** Up to four teams of 11. */
 const MAX_REGULAR_PLAYER_COUNT = 44;
@@ -37,24 +36,23 @@ export function TeamsImage({ ref, setup, view, showsRatings, onLayout }) {
         onLayout={onLayout}
         style={[styles.image, { width }]}
       >
-        <Column style={styles.heading}>
-          <AppText variant="headingLarge">{formatSetupTitle(setup)}</AppText>
-          <AppText color={colors.textSecondary}>{formatSetupDetails(setup)}</AppText>
+        <ImageBanner setup={setup} />
+        <Column gap="md" style={styles.content}>
+          <BalanceCard balance={balance} lineups={lineups} />
+          <TeamGrid
+            lineups={lineups}
+            view={view}
+            columnCount={columnCount}
+            showsRatings={showsRatings}
+          />
+          <Wordmark isCentered />
         </Column>
-        <BalanceCard balance={balance} lineups={lineups} />
-        <TeamGrid
-          lineups={lineups}
-          view={view}
-          columnCount={columnCount}
-          showsRatings={showsRatings}
-        />
-        <Wordmark isCentered />
       </View>
     </CaptureContext>
   );
 }
 
 const styles = StyleSheet.create({
-  image: { gap: spacing.md, padding: spacing.lg, backgroundColor: colors.screen },
-  heading: { paddingTop: spacing.xs },
+  image: { backgroundColor: colors.screen },
+  content: { padding: spacing.lg },
 });

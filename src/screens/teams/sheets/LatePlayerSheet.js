@@ -105,7 +105,7 @@ export function LatePlayerSheet({ setup, onMessage, onClosed }) {
         value={fields.name}
         onChangeText={(name) => updateFields({ name })}
         errorMessage={nameError}
-        hint="They join a smallest team, and nobody else moves."
+        hint="They join the smaller side, and nobody else moves."
       />
       {candidates.length > 0 && <CandidateList players={candidates} onSelect={addPlayer} />}
       {showsNewPlayer && <PlayerAbilityFields fields={fields} onChange={updateFields} />}

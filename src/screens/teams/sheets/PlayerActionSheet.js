@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { AppText, Caption } from '../../../components/AppText.js';
+import { StyleSheet } from 'react-native';
+import { AppText, Caption, Overline } from '../../../components/AppText.js';
 import { Avatar } from '../../../components/Avatar.js';
 import { ErrorNotice } from '../../../components/Notice.js';
 import { BottomSheet } from '../../../components/sheet/BottomSheet.js';
@@ -11,11 +12,16 @@ import { movePlayer, swapPlayers } from '../../../features/setups/movePlayers.js
 import { findPlayer, findTeamOfPlayer, isPlayerLocked } from '../../../features/setups/setup.js';
 import { useServices } from '../../../services/ServicesContext.js';
 import { useActions } from '../../../store/StoreContext.js';
+import { spacing } from '../../../theme/layout.js';
 import { formatRole } from '../../shared/format.js';
 import { attemptAction } from '../../shared/ruleMessages.js';
 import { MainMenu, MoveMenu, SwapMenu } from './PlayerActionMenus.js';
 
-const MENU_BY_NAME = { main: MainMenu, move: MoveMenu, swap: SwapMenu };
+const MENUS = {
+  main: { Menu: MainMenu },
+  move: { Menu: MoveMenu, heading: 'Move to team' },
+  swap: { Menu: SwapMenu, heading: 'Swap with, fairest first' },
+};
 
 function PlayerHeading({ player, team }) {
   return (
@@ -74,7 +80,7 @@ export function PlayerActionSheet({ setup: currentSetup, playerId, onMessage, on
     ),
   };
 
-  const Menu = MENU_BY_NAME[menuName];
+  const { Menu, heading } = MENUS[menuName];
   return (
     <BottomSheet
       sheet={sheet}
@@ -83,6 +89,7 @@ export function PlayerActionSheet({ setup: currentSetup, playerId, onMessage, on
       footer={errorMessage && <ErrorNotice message={errorMessage} />}
     >
       <Column>
+        {heading && <Overline style={styles.menuHeading}>{heading}</Overline>}
         <Menu
           setup={setup}
           player={player}
@@ -96,3 +103,7 @@ export function PlayerActionSheet({ setup: currentSetup, playerId, onMessage, on
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  menuHeading: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

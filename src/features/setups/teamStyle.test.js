@@ -1,0 +1,19 @@
+import * as v from 'valibot';
+import { createTeamStyles, TEAM_COLORS, teamColorSchema } from './teamStyle.js';
+
+test.each(['#d32f2f', 'D32f2F', ' #D32F2F '])('accepts the color %j', (text) => {
+  expect(v.parse(teamColorSchema, text)).toBe('#D32F2F');
+});
+
+test.each(['', '#D32F2', 'D32F2FF', '##D32F2F', 'D32G2F'])('refuses the color %j', (text) => {
+  expect(v.is(teamColorSchema, text)).toBe(false);
+});
+
+test('gives an added team a color that no kept team has', () => {
+  const previousTeams = [
+    { name: 'Whites', color: TEAM_COLORS.White },
+    { name: 'Blues', color: TEAM_COLORS.Blue },
+  ];
+
+  expect(createTeamStyles(3, previousTeams)[2]).toEqual({ name: 'Team 3', color: TEAM_COLORS.Red });
+});

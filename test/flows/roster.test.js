@@ -1,0 +1,199 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { createPlayer, createPlayers } from '../createPlayers.js';
+import {
+  advanceTime,
+  getControl,
+  isSheetOpen,
+  press,
+  pressSystemBack,
+  renderApp,
+  settleApp,
+  typeText,
+} from '../renderApp.js';
+import { addPlayer, deleteRow, listRosterNames } from '../userSteps.js';
+
+const players = ['Zoë', 'ben', 'Chloé', 'Ana'].map((name) => createPlayer({ name }));
+const listStoredNames = ({ storage }) =>
+  storage
+    .readValue('players')
+    .map(({ name }) => name)
+    .sort();
+
+describe('list', () => {
+  test('is alphabetical regardless of case', async () => {
+    await renderApp({ players });
+
+    expect(listRosterNames()).toEqual(['Ana', 'ben', 'Chloé', 'Zoë']);
+  });
+
+  test('counts the selected players and goalkeepers', async () => {
+    await renderApp({ players: createPlayers([5, 5, 5], 2) });
+
+    await press('P0 available', 'checkbox');
+
+    expect(screen.getByText('2 selected of 3 · 1 GK')).toBeOnTheScreen();
+  });
+
+  test('applies None to the search results only', async () => {
+    await renderApp({ players });
+
+    await typeText('Search players', 'OE');
+    await press('Select none');
+
+    expect(screen.getByText('2 selected')).toBeOnTheScreen();
+  });
+
+  test('offers to add a name that has no result', async () => {
+    await renderApp({ players });
+
+    await typeText('Search players', ' Mia ');
+    await press('Add as a new player');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mia');
+  });
+
+  test('disables Make teams with a reason below 2 selected players', async () => {
+    await renderApp({ players: createPlayers([5]) });
+
+    expect(getControl('Make teams')).toBeDisabled();
+    expect(screen.getByText('Select at least 2 players.')).toBeOnTheScreen();
+  });
+
+  test('renders only the toggled row', async () => {
+    await renderApp({ players });
+    const listRowProps = () =>
+      screen.UNSAFE_getAllByType(ReanimatedSwipeable).map((row) => row.props);
+    const previousProps = listRowProps();
+
+    await press('ben available', 'checkbox');
+
+    const wasRendered = listRowProps().map((props, index) => props !== previousProps[index]);
+    expect(wasRendered).toEqual([false, true, false, false]);
+  });
+});
+
+describe('player edit', () => {
+  test('updates a player in place', async () => {
+    const { storage } = await renderApp({ players: [players[3]] });
+
+    await press(/^Ana,/);
+    await press('Increase rating');
+    await press('Save');
+
+    expect(storage.readValue('players')).toMatchObject([{ id: players[3].id, rating: 5.5 }]);
+  });
+
+  test('stays open with an empty form after Save & add another', async () => {
+    const services = await renderApp();
+
+    await press('Add player');
+    await typeText('Name', 'Ana');
+    await press('Save & add another');
+
+    expect(listStoredNames(services)).toEqual(['Ana']);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+  });
+
+  test('adds one player when Save is tapped twice', async () => {
+    const services = await renderApp();
+    await press('Add player');
+    await typeText('Name', 'Ana');
+
+    fireEvent.press(getControl('Save'));
+    await press('Save');
+
+    expect(listStoredNames(services)).toEqual(['Ana']);
+  });
+
+  test('hints at a duplicate name', async () => {
+    await renderApp({ players });
+
+    await press('Add player');
+    await typeText('Name', 'chloe');
+
+    expect(screen.getByText(/^Another player has this name/)).toBeOnTheScreen();
+  });
+
+  test('refuses a name of 41 characters', async () => {
+    await renderApp();
+
+    await addPlayer({ name: 'x'.repeat(41) });
+
+    expect(screen.getByText('Use 40 characters or fewer.')).toBeOnTheScreen();
+  });
+
+  test('closes on system Back when nothing was entered', async () => {
+    await renderApp();
+    await press('Add player');
+
+    await pressSystemBack();
+
+    expect(isSheetOpen()).toBe(false);
+  });
+
+  test('keeps typed text when the user declines to discard it', async () => {
+    await renderApp();
+    await press('Add player');
+    await typeText('Name', 'Ana');
+
+    await pressSystemBack();
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ana');
+  });
+
+  test('deletes only after confirmation', async () => {
+    await renderApp({ players });
+    await press(/^Ana,/);
+
+    await press('Delete');
+    expect(screen.getByText('Delete player?')).toBeOnTheScreen();
+    await press('Delete');
+
+    expect(listRosterNames()).not.toContain('Ana');
+  });
+});
+
+describe('delayed delete', () => {
+  test('restores the player on Undo', async () => {
+    await renderApp({ players });
+
+    await deleteRow(/^ben,/);
+    await press('Undo');
+
+    expect(listRosterNames()).toEqual(['Ana', 'ben', 'Chloé', 'Zoë']);
+  });
+
+  test('is announced', async () => {
+    await renderApp({ players });
+
+    await deleteRow(/^Zoë,/);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Zoë deleted');
+  });
+
+  test('reaches storage after 5 seconds and not before', async () => {
+    const services = await renderApp({ players });
+
+    await deleteRow(/^ben,/);
+    await advanceTime(4500);
+    expect(listStoredNames(services)).toContain('ben');
+    await advanceTime(500);
+
+    expect(listStoredNames(services)).not.toContain('ben');
+  });
+
+  test('completes when the user leaves the app', async () => {
+    const services = await renderApp({ players });
+    await deleteRow(/^ben,/);
+
+    act(() =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+    );
+    await settleApp();
+
+    expect(listStoredNames(services)).not.toContain('ben');
+  });
+});
