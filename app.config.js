@@ -36,6 +36,7 @@ export default {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      RCTAsyncStorageExcludeFromBackup: true,
       // "Save Image" in the share sheet needs this entry.
       NSPhotoLibraryAddUsageDescription: 'Saves the image of your teams to your photos.',
     },

@@ -101,7 +101,14 @@ export default [
       // The resolver does not read package export maps; the bundler checks those subpaths.
       'import/no-unresolved': [
         'error',
-        { ignore: ['^lucide-react-native/', '^pure-rand/', '^react-native-gesture-handler/', '^expo-status-bar$'] },
+        {
+          ignore: [
+            '^lucide-react-native/',
+            '^pure-rand/',
+            '^react-native-gesture-handler/',
+            '^expo-status-bar$',
+          ],
+        },
       ],
       'import/order': [
         'error',

@@ -1,0 +1,24 @@
+import assert from 'node:assert/strict';
+import { after, before } from 'node:test';
+import { startPreview } from './startPreview.js';
+
+/**
+ * Runs the preview around the tests of the calling file. Returns openApp(context, options), whose
+ * phone closes with the test and fails it on any error in the page.
+ */
+export function installPreview() {
+  let preview;
+  before(async () => {
+    preview = await startPreview();
+  });
+  after(() => preview.close());
+
+  return async function openApp(context, options = {}) {
+    const phone = await preview.openApp(options);
+    context.after(async () => {
+      await phone.close();
+      if (!options.expectsErrors) assert.deepEqual(phone.pageErrors, []);
+    });
+    return phone;
+  };
+}
