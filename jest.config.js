@@ -16,7 +16,10 @@ function createProject(platform) {
     transform: {
       '\\.(mjs|[jt]sx?)$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+        {
+          presets: ['babel-preset-expo'],
+          caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
+        },
       ],
     },
     transformIgnorePatterns: [

@@ -1,6 +1,7 @@
 import releaseConfig from '../app.config.js';
 
-const { name, slug, version, orientation, userInterfaceStyle, backgroundColor } = releaseConfig;
+const { name, slug, version, orientation, userInterfaceStyle, backgroundColor, experiments } =
+  releaseConfig;
 
 export default {
   name,
@@ -9,5 +10,6 @@ export default {
   orientation,
   userInterfaceStyle,
   backgroundColor,
+  experiments,
   platforms: ['ios', 'android', 'web'],
 };

@@ -1,5 +1,5 @@
 import { loadAsync } from 'expo-font';
-import { captureRef } from 'react-native-view-shot';
+import html2canvas from 'html2canvas';
 import { FONT_FILES } from '../src/theme/typography.js';
 
 /**
@@ -12,6 +12,13 @@ async function loadFontsIntoMemory() {
     return [fontFamily, URL.createObjectURL(await response.blob())];
   });
   await loadAsync(Object.fromEntries(await Promise.all(entries)));
+}
+
+/** html2canvas clones the page before it draws; the screens in front of `view` need no clone. */
+async function renderToPngUrl(view) {
+  const ignoreElements = (element) =>
+    document.body.contains(element) && !element.contains(view) && !view.contains(element);
+  return (await html2canvas(view, { ignoreElements, logging: false })).toDataURL();
 }
 
 function downloadFile(fileName, url) {
@@ -36,7 +43,7 @@ export async function createBrowserStandIns() {
   return {
     playHaptic() {},
     async captureView(view, fileName) {
-      urlByFileName.set(fileName, await captureRef(view, { format: 'png', result: 'data-uri' }));
+      urlByFileName.set(fileName, await renderToPngUrl(view));
       return fileName;
     },
     async writeSharedFile(fileName, text) {

@@ -1,4 +1,5 @@
 // Times the screens in a production build of the dev entry, in Chromium with a throttled CPU.
+// Usage: npm run benchmark:ui [-- cpuSlowdown]
 import { randomInt } from 'node:crypto';
 import { getPercentile } from '../scripts/benchmark/statistics.js';
 import { serializePlayerFile } from '../src/features/playerFile/serializePlayerFile.js';
@@ -7,8 +8,8 @@ import { createRandom } from '../test/createRandom.js';
 import { createStopwatch } from './support/createStopwatch.js';
 import { startPreview } from './support/startPreview.js';
 
-const CPU_SLOWDOWN = 4;
-const RUN_COUNT = Number(process.argv[2] ?? 5);
+const CPU_SLOWDOWN = Number(process.argv[2] ?? 4);
+const RUN_COUNT = 5;
 const SELECTED_COUNT = 22;
 
 const SHEET = '[aria-modal]';

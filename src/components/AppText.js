@@ -1,17 +1,16 @@
 import { useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { colors } from '../theme/colors.js';
-import { TEXT_VARIANTS } from '../theme/typography.js';
+import { getMaxFontScale, textStyles } from '../theme/typography.js';
 import { CaptureContext } from './CaptureContext.js';
 
 export function AppText({ variant = 'body', color = colors.text, isCentered, style, ...props }) {
   const isCaptured = useContext(CaptureContext);
-  const { style: variantStyle, maxFontScale } = TEXT_VARIANTS[variant];
   return (
     <Text
       allowFontScaling={!isCaptured}
-      maxFontSizeMultiplier={maxFontScale}
-      style={[styles.text, isCentered && styles.centered, variantStyle, { color }, style]}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[styles.text, isCentered && styles.centered, textStyles[variant], { color }, style]}
       {...props}
     />
   );

@@ -1,15 +1,22 @@
-import Animated from 'react-native-reanimated';
+import { useLayoutEffect } from 'react';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { durations, spacing } from '../theme/layout.js';
 import { useMotionDuration } from './useMotionDuration.js';
 
-const FADE_IN = {
-  from: { opacity: 0, transform: [{ translateY: spacing.sm }] },
-  to: { opacity: 1, transform: [{ translateY: 0 }] },
-};
+/** Fades in when it mounts, and again whenever replayKey changes. */
+export function FadeInView({ replayKey, style, ...props }) {
+  const duration = useMotionDuration(durations.medium);
+  const progress = useSharedValue(duration > 0 ? 0 : 1);
 
-/** Fades in when it mounts, and again whenever its key changes. */
-export function FadeInView({ style, ...props }) {
-  const animationDuration = useMotionDuration(durations.medium);
-  const animation = animationDuration > 0 && { animationName: FADE_IN, animationDuration };
-  return <Animated.View style={[style, animation]} {...props} />;
+  useLayoutEffect(() => {
+    if (duration === 0) return;
+    progress.set(0);
+    progress.set(withTiming(1, { duration }));
+  }, [replayKey, duration, progress]);
+
+  const motionStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * spacing.sm }],
+  }));
+  return <Animated.View style={[style, motionStyle]} {...props} />;
 }

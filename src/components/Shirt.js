@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from './AppText.js';
@@ -8,7 +7,7 @@ const SLEEVES = 'M8 6.5L11 18L7.5 22L1 17ZM40 6.5L37 18L40.5 22L47 17Z';
 const COLLAR = 'M17 3C19 8 29 8 31 3L33 3.8C31 12 17 12 15 3.8Z';
 
 /** `kit` comes from getTeamPalette. `label` is printed on the chest. */
-export const Shirt = memo(function ShirtView({ kit, size = 32, label }) {
+export function Shirt({ kit, size = 32, label }) {
   return (
     <View style={{ width: size, height: size }}>
       <Svg width={size} height={size} viewBox="0 0 48 48">
@@ -30,7 +29,7 @@ export const Shirt = memo(function ShirtView({ kit, size = 32, label }) {
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   chest: { ...StyleSheet.absoluteFill, top: '8%', alignItems: 'center', justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { createContext, memo, useContext, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, createTintStyle } from '../theme/colors.js';
@@ -29,14 +29,19 @@ function renderDeletePanel() {
   );
 }
 
-/** Calls onDelete once the row has been swiped out to the left. */
-export function SwipeableRow({ onDelete, children }) {
+const ContentContext = createContext(null);
+
+function Content() {
+  return useContext(ContentContext);
+}
+
+const StableSwipeable = memo(function StableSwipeableView({ onDeleteRef }) {
   const swipeableRef = useRef(null);
 
   function handleOpen() {
-    // The row stays mounted when the deletion is refused.
-    swipeableRef.current?.close();
-    onDelete();
+    onDeleteRef.current();
+    // The row stays mounted when a list reuses it for the next entry.
+    swipeableRef.current?.reset();
   }
 
   return (
@@ -47,8 +52,25 @@ export function SwipeableRow({ onDelete, children }) {
       renderRightActions={renderDeletePanel}
       onSwipeableOpen={handleOpen}
     >
-      {children}
+      <Content />
     </ReanimatedSwipeable>
+  );
+});
+
+/**
+ * Calls onDelete once the row has been swiped out to the left. ReanimatedSwipeable rebuilds its
+ * gestures on every render, so `children` and onDelete reach it by context and ref, not as props.
+ */
+export function SwipeableRow({ onDelete, children }) {
+  const onDeleteRef = useRef(onDelete);
+  useEffect(() => {
+    onDeleteRef.current = onDelete;
+  }, [onDelete]);
+
+  return (
+    <ContentContext value={children}>
+      <StableSwipeable onDeleteRef={onDeleteRef} />
+    </ContentContext>
   );
 }
 

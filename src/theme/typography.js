@@ -2,6 +2,7 @@ import { Cinzel_700Bold } from '@expo-google-fonts/cinzel/700Bold';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Rajdhani_700Bold } from '@expo-google-fonts/rajdhani/700Bold';
+import { StyleSheet } from 'react-native';
 
 export const FONT_FILES = { Cinzel_700Bold, Inter_400Regular, Inter_600SemiBold, Rajdhani_700Bold };
 
@@ -18,16 +19,12 @@ export const MAX_FONT_SCALE = 2;
 const MAX_DISPLAY_FONT_SCALE = 1.3;
 
 function defineVariant(fontFamily, fontSize, lineHeight, style) {
-  const isDisplay = fontFamily === fonts.display || fontFamily === fonts.wordmark;
-  return {
-    style: { fontFamily, fontSize, lineHeight, ...style },
-    maxFontScale: isDisplay ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE,
-  };
+  return { fontFamily, fontSize, lineHeight, ...style };
 }
 
 const createCapitals = (letterSpacing) => ({ letterSpacing, textTransform: 'uppercase' });
 
-export const TEXT_VARIANTS = {
+export const textStyles = StyleSheet.create({
   screenTitle: defineVariant(fonts.display, 32, 38, createCapitals(1.5)),
   title: defineVariant(fonts.display, 22, 28, createCapitals(1.2)),
   button: defineVariant(fonts.display, 18, 22, createCapitals(1.4)),
@@ -46,4 +43,9 @@ export const TEXT_VARIANTS = {
   caption: defineVariant(fonts.regular, 13, 18),
   overline: defineVariant(fonts.semibold, 12, 16, createCapitals(1.4)),
   tag: defineVariant(fonts.semibold, 11, 14),
-};
+});
+
+export function getMaxFontScale(variant) {
+  const isDisplay = [fonts.display, fonts.wordmark].includes(textStyles[variant].fontFamily);
+  return isDisplay ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE;
+}

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { PlayerRow } from '../../src/screens/roster/PlayerRow.js';
 import { createPlayer, createPlayers } from '../createPlayers.js';
 import {
   advanceTime,
@@ -63,8 +63,7 @@ describe('list', () => {
 
   test('renders only the toggled row', async () => {
     await renderApp({ players });
-    const listRowProps = () =>
-      screen.UNSAFE_getAllByType(ReanimatedSwipeable).map((row) => row.props);
+    const listRowProps = () => screen.UNSAFE_getAllByType(PlayerRow).map((row) => row.props);
     const previousProps = listRowProps();
 
     await press('ben available', 'checkbox');

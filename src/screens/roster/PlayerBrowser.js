@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/ActionButton.js';
 import { EmptyState, IconEmblem } from '../../components/EmptyState.js';
@@ -19,7 +19,7 @@ export function PlayerBrowser({ players, onAdd, onEdit }) {
   const [query, setQuery] = useState('');
   // The field shows a keystroke at once, and the list follows in a render that can be interrupted.
   const listedQuery = useDeferredValue(query);
-  const visiblePlayers = useMemo(() => searchPlayers(players, listedQuery), [players, listedQuery]);
+  const visiblePlayers = searchPlayers(players, listedQuery);
 
   function selectVisiblePlayers(available) {
     setAvailability(

@@ -1,34 +1,28 @@
-import { memo, useCallback } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { screenContentStyle } from '../../components/ScreenFrame.js';
 import { useActions } from '../../store/StoreContext.js';
 import { spacing } from '../../theme/layout.js';
 import { PlayerRow } from './PlayerRow.js';
 
-const getPlayerId = (player) => player.id;
+// Keys by position let a search reuse the mounted rows, which costs far less than mounting new ones.
+const getRowKey = (player, index) => String(index);
 
-export const PlayerList = memo(function PlayerListView({ players, onEdit }) {
+export function PlayerList({ players, onEdit }) {
   const { setAvailability, deletePlayer } = useActions();
-  const toggleAvailability = useCallback(
-    (player) => setAvailability([player.id], !player.available),
-    [setAvailability],
-  );
-  const renderRow = useCallback(
-    ({ item }) => (
-      <PlayerRow
-        player={item}
-        onEdit={onEdit}
-        onToggle={toggleAvailability}
-        onDelete={deletePlayer}
-      />
-    ),
-    [onEdit, toggleAvailability, deletePlayer],
+  const toggleAvailability = (player) => setAvailability([player.id], !player.available);
+  const renderRow = ({ item }) => (
+    <PlayerRow
+      player={item}
+      onEdit={onEdit}
+      onToggle={toggleAvailability}
+      onDelete={deletePlayer}
+    />
   );
 
   return (
     <FlatList
       data={players}
-      keyExtractor={getPlayerId}
+      keyExtractor={getRowKey}
       renderItem={renderRow}
       strictMode
       windowSize={3}
@@ -37,7 +31,7 @@ export const PlayerList = memo(function PlayerListView({ players, onEdit }) {
       contentContainerStyle={styles.content}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { ...screenContentStyle, gap: spacing.sm },

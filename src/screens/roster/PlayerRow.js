@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Avatar } from '../../components/Avatar.js';
@@ -25,7 +24,7 @@ function RatingMeter({ rating, isDimmed }) {
   );
 }
 
-export const PlayerRow = memo(function PlayerRowView({ player, onEdit, onToggle, onDelete }) {
+export function PlayerRow({ player, onEdit, onToggle, onDelete }) {
   const { name, rating, available } = player;
   const deletePlayer = () => onDelete(player.id);
 
@@ -67,7 +66,7 @@ export const PlayerRow = memo(function PlayerRowView({ player, onEdit, onToggle,
       </View>
     </SwipeableRow>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { ...cardSurface, flexDirection: 'row', borderRadius: radii.row },

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { ActionButton } from '../../components/ActionButton.js';
 import { AppText, Caption } from '../../components/AppText.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -61,7 +61,7 @@ export function RosterScreen({ navigation }) {
   const [editorProps, setEditorProps] = useState(null);
 
   const addPlayer = (initialName) => setEditorProps({ initialName });
-  const editPlayer = useCallback((player) => setEditorProps({ player }), []);
+  const editPlayer = (player) => setEditorProps({ player });
   const hasPlayers = players.length > 0;
   const selectedPlayers = getAvailablePlayers(players);
   const canMakeTeams = selectedPlayers.length >= MIN_SELECTED_COUNT;

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText.js';
 import { BalanceBadge } from '../../components/Badge.js';
@@ -24,7 +23,7 @@ function TeamSummary({ team }) {
   );
 }
 
-export const SavedSetupCard = memo(function SavedSetupCardView({ setup, onOpen, onDelete }) {
+export function SavedSetupCard({ setup, onOpen, onDelete }) {
   const title = formatSetupTitle(setup);
   const details = formatSetupDetails(setup);
   const deleteSetup = () => onDelete(setup.id);
@@ -65,7 +64,7 @@ export const SavedSetupCard = memo(function SavedSetupCardView({ setup, onOpen, 
       </View>
     </SwipeableRow>
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },

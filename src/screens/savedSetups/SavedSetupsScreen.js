@@ -1,4 +1,3 @@
-import { useCallback, useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { ActionButton } from '../../components/ActionButton.js';
 import { AppText } from '../../components/AppText.js';
@@ -44,21 +43,18 @@ export function SavedSetupsScreen({ navigation }) {
   const { replaceCurrentSetup, deleteSavedSetup } = useActions();
   const setups = useAppState((state) => state.setups);
   const isLoaded = useAppState((state) => !state.unreadKeys.includes('setups'));
-  const sortedSetups = useMemo(() => sortNewestFirst(setups), [setups]);
   const [message, showMessage] = useSnackbar();
   const hasSetups = setups.length > 0;
 
-  const openSetup = useCallback(
-    (setup) =>
-      attemptAction(() => {
-        replaceCurrentSetup(setup);
-        navigation.navigate('Teams');
-      }, showMessage),
-    [navigation, replaceCurrentSetup, showMessage],
-  );
-  const renderCard = useCallback(
-    ({ item }) => <SavedSetupCard setup={item} onOpen={openSetup} onDelete={deleteSavedSetup} />,
-    [openSetup, deleteSavedSetup],
+  function openSetup(setup) {
+    attemptAction(() => {
+      replaceCurrentSetup(setup);
+      navigation.navigate('Teams');
+    }, showMessage);
+  }
+
+  const renderCard = ({ item }) => (
+    <SavedSetupCard setup={item} onOpen={openSetup} onDelete={deleteSavedSetup} />
   );
 
   const countLabel = (
@@ -79,7 +75,7 @@ export function SavedSetupsScreen({ navigation }) {
       )}
       {hasSetups && (
         <FlatList
-          data={sortedSetups}
+          data={sortNewestFirst(setups)}
           keyExtractor={getSetupId}
           renderItem={renderCard}
           strictMode

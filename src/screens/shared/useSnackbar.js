@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 const MESSAGE_TIMEOUT_MS = 3000;
 const ACTION_TIMEOUT_MS = 6000;
@@ -14,6 +14,6 @@ export function useSnackbar() {
     return () => clearTimeout(timeout);
   }, [message]);
 
-  const showMessage = useCallback((text, action) => setMessage(text ? { text, action } : null), []);
+  const showMessage = (text, action) => setMessage(text ? { text, action } : null);
   return [message, showMessage];
 }

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useIsNarrow } from '../../components/useIsNarrow.js';
 import { createLineups } from '../../features/setups/lineup.js';
 import { hasLocks } from '../../features/setups/setup.js';
@@ -10,13 +9,7 @@ function describeProof(setup) {
   return hasLocks(setup) ? 'No fairer split exists with these locks' : 'No fairer split exists';
 }
 
-/** The balance and the teams. It is memoized, so that opening a sheet does not render it again. */
-export const TeamsBoard = memo(function TeamsBoardView({
-  setup,
-  view,
-  onTeamPress,
-  onPlayerPress,
-}) {
+export function TeamsBoard({ setup, view, onTeamPress, onPlayerPress }) {
   const isNarrow = useIsNarrow();
   const { balance, lineups } = createLineups(setup, { isRanked: true });
 
@@ -33,4 +26,4 @@ export const TeamsBoard = memo(function TeamsBoardView({
       />
     </>
   );
-});
+}

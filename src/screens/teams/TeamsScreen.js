@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import {
   BookmarkIcon,
@@ -28,6 +28,14 @@ import { describeShuffleResult, describeUnchangedShuffle } from './shuffleMessag
 import { TeamsBoard } from './TeamsBoard.js';
 import { TeamsFooter } from './TeamsFooter.js';
 
+const SHEET_BY_NAME = {
+  latePlayer: LatePlayerSheet,
+  playerAction: PlayerActionSheet,
+  randomness: RandomnessSheet,
+  saveSetup: SaveSetupSheet,
+  teamStyle: TeamStyleSheet,
+};
+
 const VIEW_OPTIONS = [
   { value: 'list', label: 'List view', icon: ListIcon },
   { value: 'pitch', label: 'Pitch view', icon: ShirtIcon },
@@ -41,24 +49,17 @@ export function TeamsScreen({ navigation }) {
   const view = fitsPitch(setup) ? preferredView : 'list';
   const imageShare = useImageShare(setup, view);
   const [message, showMessage] = useSnackbar();
-  const [activeSheet, setActiveSheet] = useState(null); // { Sheet, props }
+  const [activeSheet, setActiveSheet] = useState(null); // { name, props }
+  const Sheet = SHEET_BY_NAME[activeSheet?.name];
 
-  const openSheet = useCallback(
-    (Sheet, props) => {
-      showMessage(null);
-      setActiveSheet({ Sheet, props });
-    },
-    [showMessage],
-  );
-  const openTeam = useCallback(
-    (teamIndex) => openSheet(TeamStyleSheet, { teamIndex }),
-    [openSheet],
-  );
-  const openPlayer = useCallback(
-    (playerId) => openSheet(PlayerActionSheet, { playerId }),
-    [openSheet],
-  );
-  const openRandomness = () => openSheet(RandomnessSheet, { onShuffle: shuffleTeams });
+  function openSheet(name, props) {
+    showMessage(null);
+    setActiveSheet({ name, props });
+  }
+
+  const openTeam = (teamIndex) => openSheet('teamStyle', { teamIndex });
+  const openPlayer = (playerId) => openSheet('playerAction', { playerId });
+  const openRandomness = () => openSheet('randomness');
 
   function shuffleTeams() {
     const { setup: shuffledSetup, isChanged } = shuffleCurrentSetup();
@@ -91,7 +92,7 @@ export function TeamsScreen({ navigation }) {
             }
           />
         )}
-        <TextButton label="Save" icon={BookmarkIcon} onPress={() => openSheet(SaveSetupSheet)} />
+        <TextButton label="Save" icon={BookmarkIcon} onPress={() => openSheet('saveSetup')} />
       </Row>
     </ScreenHeader>
   );
@@ -112,7 +113,7 @@ export function TeamsScreen({ navigation }) {
             <TextButton
               label="Add a late player"
               icon={UserPlusIcon}
-              onPress={() => openSheet(LatePlayerSheet)}
+              onPress={() => openSheet('latePlayer')}
             />
             <TextButton
               label={`Randomness ${setup.randomness}%`}
@@ -122,8 +123,9 @@ export function TeamsScreen({ navigation }) {
           </Row>
         </ScreenScrollView>
       </AppScreen>
-      {activeSheet && (
-        <activeSheet.Sheet
+      {Sheet && (
+        <Sheet
+          onShuffle={shuffleTeams}
           setup={setup}
           onMessage={showMessage}
           onClosed={() => setActiveSheet(null)}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../../theme/colors.js';
 
@@ -6,7 +5,7 @@ const STRIPE_INDEXES = [0, 1, 2, 3, 4, 5];
 const CIRCLE_RADIUS = 42;
 
 /** Half a pitch in flat fills, which capture reliably. The goal is at the top unless isFlipped. */
-export const PitchMarkings = memo(function PitchMarkingsView({ isFlipped }) {
+export function PitchMarkings({ isFlipped }) {
   const goalSide = isFlipped ? 'bottom' : 'top';
   const halfwaySide = isFlipped ? 'top' : 'bottom';
   return (
@@ -20,7 +19,7 @@ export const PitchMarkings = memo(function PitchMarkingsView({ isFlipped }) {
       <View style={[styles.line, styles.centerCircle, { [halfwaySide]: -CIRCLE_RADIUS }]} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   surface: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: colors.pitch },

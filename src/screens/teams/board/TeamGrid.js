@@ -12,7 +12,10 @@ const MAX_ONE_LINE_NAME_LENGTH = 14;
 
 /** Returns a key that changes with the team's players, which replays the fade after a shuffle. */
 function createMemberKey({ goalkeeper, fieldPlayers }) {
-  return [goalkeeper, ...fieldPlayers].map((player) => player?.id).join();
+  return [goalkeeper, ...fieldPlayers]
+    .map((player) => player?.id)
+    .sort()
+    .join();
 }
 
 function splitIntoRows(lineups, columnCount) {
@@ -41,7 +44,7 @@ export function TeamGrid({ lineups, view, columnCount, showsRatings, onTeamPress
                 hasLongName={rowLineups.some(({ name }) => name.length > MAX_ONE_LINE_NAME_LENGTH)}
                 onPress={onTeamPress}
               />
-              <FadeInView key={createMemberKey(lineup)} style={styles.body}>
+              <FadeInView replayKey={createMemberKey(lineup)} style={styles.body}>
                 <Body
                   lineup={lineup}
                   isFlipped={isFlipped(rowIndex)}

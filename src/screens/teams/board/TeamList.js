@@ -10,9 +10,10 @@ import { PlayerTarget } from './PlayerTarget.js';
 export function TeamList({ lineup, showsRatings, onPlayerPress }) {
   const players = [lineup.goalkeeper, ...lineup.fieldPlayers].filter(Boolean);
 
-  return players.map((player) => (
+  // Keys by position let a shuffle update the rows instead of mounting them again.
+  return players.map((player, index) => (
     <PlayerTarget
-      key={player.id}
+      key={index}
       player={player}
       teamName={lineup.name}
       onPress={onPlayerPress}

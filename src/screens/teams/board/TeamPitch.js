@@ -58,9 +58,9 @@ export function TeamPitch({ lineup, isFlipped, showsRatings, onPlayerPress }) {
   const goalRow = lineup.goalkeeper ? [lineup.goalkeeper] : [];
   const renderRow = (players, rowIndex) => (
     <View key={rowIndex} style={styles.row}>
-      {players.map((player) => (
+      {players.map((player, index) => (
         <PitchPlayer
-          key={player.id}
+          key={index}
           player={player}
           lineup={lineup}
           showsRatings={showsRatings}
