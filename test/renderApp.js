@@ -1,4 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import Slider from '@react-native-community/slider';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import App from '../App.js';
 import { createFakeServices, createFakeStorage } from './fakeServices.js';
@@ -62,16 +63,22 @@ export async function typeText(label, text) {
   await settleApp();
 }
 
-/** Sends a slider's native events for a drag through `values`, without the release. */
-export function dragSlider(label, ...values) {
-  for (const value of values) {
-    fireEvent(screen.getByLabelText(label), 'change', { nativeEvent: { value } });
-  }
+const getSlider = (label) => within(screen.getByLabelText(label)).UNSAFE_getByType(Slider);
+
+/** Drags a slider to `value` without releasing it. */
+export function dragSlider(label, value) {
+  act(() => getSlider(label).props.onValueChange(value));
 }
 
 export async function moveSlider(label, value) {
   dragSlider(label, value);
-  fireEvent(screen.getByLabelText(label), 'RNCSliderSlidingComplete', { nativeEvent: { value } });
+  act(() => getSlider(label).props.onSlidingComplete?.(value));
+  await settleApp();
+}
+
+/** Sends a screen reader's action, such as 'delete' or 'increment', to `element`. */
+export async function sendAccessibilityAction(element, actionName) {
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
   await settleApp();
 }
 

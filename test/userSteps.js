@@ -8,6 +8,7 @@ import {
   press,
   renderApp,
   selectOption,
+  sendAccessibilityAction,
   settleApp,
   typeText,
 } from './renderApp.js';
@@ -21,9 +22,8 @@ export async function addPlayer({ name, rating = 5, isGoalkeeper }) {
 }
 
 /** Deletes a row by the screen reader's equivalent of the swipe. */
-export async function deleteRow(name) {
-  fireEvent(getControl(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
-  await settleApp();
+export function deleteRow(name) {
+  return sendAccessibilityAction(getControl(name), 'delete');
 }
 
 export function listRosterNames() {

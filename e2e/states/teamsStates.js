@@ -30,7 +30,12 @@ export const TEAMS_STATES = {
   'teams-four': createTeamsState(createSampleSetup(20, 4)),
   'teams-unusual-names': createTeamsState(createUnusualSetup(13, 4)),
   'teams-unchanged': createTeamsState({ ...setup, randomness: 0 }, { steps: ['Shuffle'] }),
-  'teams-share-busy': createSheetState(stallCapture, 'Share image'),
+  'teams-share-busy': createSheetState(
+    // The teams fade in on animation frames, which stallCapture stops.
+    (phone) => phone.page.waitForTimeout(500),
+    stallCapture,
+    'Share image',
+  ),
   'teams-share-failed': createSheetState(failSharing, 'Share image', (phone) =>
     phone.waitForText('Could not create image'),
   ),

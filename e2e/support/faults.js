@@ -35,12 +35,15 @@ export function stallCapture({ page }) {
   });
 }
 
-/** Opens Teams with toFixed broken. That screen formats its figures with it, so its render throws. */
-export function openFailingTeams(phone) {
-  return phone.findControl('button', /^Current teams/).evaluate((button) => {
-    Number.prototype.toFixed = () => {
-      throw new Error('toFixed failed');
+/** Opens Teams with toFixed(1) broken for fractions, which only that screen formats. */
+export async function openFailingTeams(phone) {
+  await phone.page.evaluate(() => {
+    const { toFixed } = Number.prototype;
+    Number.prototype.toFixed = function formatOrFail(decimalCount) {
+      if (decimalCount === 1 && this % 1 !== 0) throw new Error(`toFixed failed for ${this}`);
+      return toFixed.call(this, decimalCount);
     };
-    button.click();
   });
+  await phone.tap(/^Current teams/);
+  await phone.waitForText('Something went wrong');
 }

@@ -15,7 +15,7 @@ const VARIANTS = {
   disabled: { color: colors.textSecondary, style: { backgroundColor: colors.disabled } },
 };
 
-/** `flex` shares a row with other buttons, and selects the smaller label that fits there. */
+/** `flex` shares a row with other buttons: the label is smaller, and gives way to the spinner. */
 export function ActionButton({
   label,
   variant = 'primary',
@@ -45,9 +45,11 @@ export function ActionButton({
       )}
       {isBusy && <ActivityIndicator color={color} />}
       {Icon && !isBusy && <Icon color={color} size={20} style={styles.icon} />}
-      <AppText variant={flex ? 'buttonSmall' : 'button'} color={color} isCentered>
-        {label}
-      </AppText>
+      {!(isBusy && flex) && (
+        <AppText variant={flex ? 'buttonSmall' : 'button'} color={color} isCentered>
+          {label}
+        </AppText>
+      )}
       {TrailingIcon && !isDisabled && <TrailingIcon color={color} size={20} style={styles.icon} />}
     </TouchTarget>
   );

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../services/ServicesContext.js';
 import { colors } from '../theme/colors.js';
 import { sizes } from '../theme/layout.js';
@@ -7,6 +7,8 @@ import { AppText, Caption, Overline } from './AppText.js';
 import { IconButton } from './IconButton.js';
 import { MinusIcon, PlusIcon } from './icons.js';
 import { Column, Row } from './Stack.js';
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A labelled slider. It has − and + buttons, or endCaptions as [start, end] below its track. */
 export function SliderField({
@@ -20,11 +22,16 @@ export function SliderField({
 }) {
   const { playHaptic } = useServices();
 
-  // Screen-reader adjustments arrive only through onValueChange.
+  const isInRange = (newValue) => newValue >= min && newValue <= max;
+
   function changeValue(newValue) {
-    if (newValue === value) return;
+    if (newValue === value || !isInRange(newValue)) return;
     playHaptic();
     onChange(newValue);
+  }
+
+  function handleAccessibilityAction({ nativeEvent }) {
+    changeValue(nativeEvent.actionName === 'increment' ? value + step : value - step);
   }
 
   const renderStepButton = (verb, icon, newValue) =>
@@ -33,7 +40,7 @@ export function SliderField({
         label={`${verb} ${label.toLowerCase()}`}
         icon={icon}
         size={sizes.input}
-        isDisabled={newValue < min || newValue > max}
+        isDisabled={!isInRange(newValue)}
         onPress={() => changeValue(newValue)}
       />
     );
@@ -48,22 +55,31 @@ export function SliderField({
       </Row>
       <Row gap="md">
         {renderStepButton('Decrease', MinusIcon, value - step)}
-        <Column fills>
-          <Slider
-            accessibilityLabel={label}
-            accessibilityValue={{ text: valueText }}
-            value={value}
-            minimumValue={min}
-            maximumValue={max}
-            step={step}
-            tapToSeek
-            onValueChange={changeValue}
-            onSlidingComplete={onRelease}
-            minimumTrackTintColor={colors.accent}
-            maximumTrackTintColor={colors.inputBorder}
-            thumbTintColor={colors.text}
-            style={styles.slider}
-          />
+        {/* The native slider does not answer VoiceOver's adjustments, so this view does. */}
+        <Column
+          fills
+          accessible
+          role="slider"
+          aria-label={label}
+          aria-valuetext={valueText}
+          accessibilityActions={ADJUST_ACTIONS}
+          onAccessibilityAction={handleAccessibilityAction}
+        >
+          <View aria-hidden>
+            <Slider
+              value={value}
+              minimumValue={min}
+              maximumValue={max}
+              step={step}
+              tapToSeek
+              onValueChange={changeValue}
+              onSlidingComplete={onRelease}
+              minimumTrackTintColor={colors.accent}
+              maximumTrackTintColor={colors.inputBorder}
+              thumbTintColor={colors.text}
+              style={styles.slider}
+            />
+          </View>
         </Column>
         {renderStepButton('Increase', PlusIcon, value + step)}
       </Row>

@@ -1,4 +1,4 @@
-import { createContext, memo, useContext, useEffect, useRef } from 'react';
+import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, createTintStyle } from '../theme/colors.js';
@@ -35,41 +35,28 @@ function Content() {
   return useContext(ContentContext);
 }
 
-const StableSwipeable = memo(function StableSwipeableView({ onDeleteRef }) {
-  const swipeableRef = useRef(null);
-
-  function handleOpen() {
-    onDeleteRef.current();
-    // The row stays mounted when a list reuses it for the next entry.
-    swipeableRef.current?.reset();
-  }
-
+function Swipeable({ onDelete }) {
   return (
     <ReanimatedSwipeable
-      ref={swipeableRef}
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={renderDeletePanel}
-      onSwipeableOpen={handleOpen}
+      onSwipeableOpen={() => onDelete()}
     >
       <Content />
     </ReanimatedSwipeable>
   );
-});
+}
 
 /**
- * Calls onDelete once the row has been swiped out to the left. ReanimatedSwipeable rebuilds its
- * gestures on every render, so `children` and onDelete reach it by context and ref, not as props.
+ * Calls onDelete once the row has been swiped out to the left. A list must key the row by its
+ * entry, never by position, because the list can shift before the swipe settles.
+ * ReanimatedSwipeable rebuilds its gestures on every render, so `children` bypass it by context.
  */
 export function SwipeableRow({ onDelete, children }) {
-  const onDeleteRef = useRef(onDelete);
-  useEffect(() => {
-    onDeleteRef.current = onDelete;
-  }, [onDelete]);
-
   return (
     <ContentContext value={children}>
-      <StableSwipeable onDeleteRef={onDeleteRef} />
+      <Swipeable onDelete={onDelete} />
     </ContentContext>
   );
 }

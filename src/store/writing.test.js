@@ -43,6 +43,12 @@ describe('a pending deletion', () => {
     expect(ids).toEqual(['p0', 'p1', 'p2', 'p3']);
   });
 
+  test('stays stored when another player is edited', async () => {
+    const ids = await deleteFirstPlayer((actions) => actions.savePlayer(players[1], 'p1'));
+
+    expect(ids).toEqual(['p0', 'p1', 'p2', 'p3']);
+  });
+
   test('is completed by another deletion', async () => {
     const ids = await deleteFirstPlayer((actions) => actions.deletePlayer('p1'));
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { PlayerRow } from '../../src/screens/roster/PlayerRow.js';
 import { createPlayer, createPlayers } from '../createPlayers.js';
 import {
@@ -106,6 +107,17 @@ describe('player edit', () => {
     expect(listStoredNames(services)).toEqual(['Ana']);
   });
 
+  test('does not ask to discard when a second tap on Save lands on the backdrop', async () => {
+    await renderApp();
+    await press('Add player');
+    await typeText('Name', 'Ana');
+
+    fireEvent.press(getControl('Save'));
+    fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }));
+
+    expect(screen.queryByText('Discard changes?')).toBeNull();
+  });
+
   test('hints at a duplicate name', async () => {
     await renderApp({ players });
 
@@ -163,6 +175,16 @@ describe('delayed delete', () => {
     await press('Undo');
 
     expect(listRosterNames()).toEqual(['Ana', 'ben', 'Chloé', 'Zoë']);
+  });
+
+  test('deletes the swiped player when the list shifts before the swipe settles', async () => {
+    await renderApp({ players });
+    const swipedRow = screen.UNSAFE_getAllByType(ReanimatedSwipeable)[1];
+
+    await deleteRow(/^Ana,/);
+    act(() => swipedRow.props.onSwipeableOpen());
+
+    expect(listRosterNames()).toEqual(['Chloé', 'Zoë']);
   });
 
   test('is announced', async () => {

@@ -10,6 +10,7 @@ import {
   press,
   renderApp,
   selectOption,
+  sendAccessibilityAction,
   startApp,
 } from '../renderApp.js';
 import { deleteRow, exportPlayers, getLastSharedText, pickFile } from '../userSteps.js';
@@ -37,6 +38,15 @@ describe('defaults', () => {
     await press('Player ratings in shared images', 'switch');
 
     expect(storage.readValue('settings').showRatingsInImage).toBe(true);
+  });
+
+  test('stores a screen reader’s adjustment of the slider', async () => {
+    const { storage } = await renderSettings();
+
+    await sendAccessibilityAction(screen.getByLabelText('Randomness'), 'increment');
+    await advanceTime(1000);
+
+    expect(storage.readValue('settings').defaultRandomness).toBe(25);
   });
 
   test('writes a dragged slider once, when it settles', async () => {

@@ -153,6 +153,15 @@ describe('late player', () => {
     expect(listTeamMembers('Team 1')).toEqual(['Mia', 'P0', 'P1', 'P2']);
   });
 
+  test('with a name that is in the match gets a hint', async () => {
+    await renderTeams(setup);
+
+    await press('Add a late player');
+    await typeText('Name', 'p1');
+
+    expect(screen.getByText(/already in the match/)).toBeOnTheScreen();
+  });
+
   test('with a new name also joins the roster', async () => {
     const { storage } = await renderTeams(setup);
 

@@ -36,10 +36,13 @@ export function SheetModal({ sheet, onShow, onBack, onBackdropPress, children })
       navigationBarTranslucent
       visible={sheet.phase !== 'hidden'}
       onShow={onShow}
-      onRequestClose={onBack}
+      onRequestClose={() => isOpen && onBack()}
       onDismiss={sheet.finishClosing}
     >
-      <Animated.View aria-hidden style={[styles.backdrop, createAnimation('backdrop')]}>
+      <Animated.View
+        aria-hidden
+        style={[styles.backdrop, !isOpen && styles.inert, createAnimation('backdrop')]}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -81,6 +84,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  // A second tap on Save must not land while the sheet slides out.
+  // A second tap on Save must reach neither the panel nor the backdrop while the sheet slides out.
   inert: { pointerEvents: 'none' },
 });

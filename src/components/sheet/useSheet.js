@@ -13,6 +13,9 @@ export function useSheet(onClosed) {
   const followUpRef = useRef(null);
   const duration = useMotionDuration(durations.medium);
 
+  // KeyboardAvoidingView learns of a keyboard only when it opens, so none may be open already.
+  useEffect(() => Keyboard.dismiss(), []);
+
   function finishClosing() {
     onClosed();
     followUpRef.current?.();

@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice.js';
 import { ScreenScrollView } from '../../components/ScreenFrame.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { Row } from '../../components/Stack.js';
+import { useScreenSize } from '../../components/useScreenSize.js';
 import { countGoalkeepers, getAvailablePlayers } from '../../features/players/roster.js';
 import { createFormatName, findNearestPresetSize } from '../../features/setups/matchFormat.js';
 import { useServices } from '../../services/ServicesContext.js';
@@ -21,6 +22,7 @@ import { describeBlocker, formatSplit, listMatchNotices } from './matchMessages.
 
 export function MatchSetupScreen({ navigation }) {
   const { playHaptic } = useServices();
+  const { isShort } = useScreenSize();
   const { generateSetup } = useActions();
   const settings = useAppState((state) => state.settings);
   const players = getAvailablePlayers(useAppState((state) => state.players));
@@ -34,6 +36,7 @@ export function MatchSetupScreen({ navigation }) {
   const format = chosenFormat ?? { teamSize: findNearestPresetSize(playerCount, teamCount) };
   const blocker = describeBlocker(playerCount, teamCount);
   const notices = blocker ? [] : listMatchNotices(playerCount, goalkeeperCount, teamCount);
+  const noticeElements = notices.map((notice) => <Notice key={notice.message} {...notice} />);
 
   function generate() {
     // A second tap during the transition would replace the teams that Undo restores.
@@ -73,12 +76,12 @@ export function MatchSetupScreen({ navigation }) {
             onChange={setChosenFormat}
           />
         </Card>
+        {/* On a short screen, the last item is out of sight until the user scrolls. */}
+        {isShort && noticeElements}
         <Card>
           <RandomnessField value={randomness} onChange={setRandomness} />
         </Card>
-        {notices.map((notice) => (
-          <Notice key={notice.message} {...notice} />
-        ))}
+        {!isShort && noticeElements}
       </ScreenScrollView>
     </AppScreen>
   );

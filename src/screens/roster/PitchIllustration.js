@@ -1,13 +1,12 @@
-import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Column } from '../../components/Stack.js';
+import { useScreenSize } from '../../components/useScreenSize.js';
 import { Wordmark } from '../../components/Wordmark.js';
 import { TEAM_COLORS } from '../../features/setups/teamStyle.js';
 import { applyAlpha, colors } from '../../theme/colors.js';
 
 const WIDTH = 260;
 const HEIGHT = 168;
-const MIN_SCREEN_HEIGHT = 700;
 const MARKINGS = 'M130 1V167M1 46H39V122H1M1 68H15V100H1M259 46H221V122H259M259 68H245V100H259';
 const POSITIONS = [
   [24, 84],
@@ -19,11 +18,11 @@ const POSITIONS = [
 
 /** The wordmark over a pitch with two teams. A short screen needs the room for the buttons. */
 export function PitchIllustration() {
-  const hasRoomForPitch = useWindowDimensions().height >= MIN_SCREEN_HEIGHT;
+  const { isShort } = useScreenSize();
   return (
     <Column gap="lg">
       <Wordmark variant="wordmarkLarge" isCentered />
-      {hasRoomForPitch && (
+      {!isShort && (
         <Svg width={WIDTH} height={HEIGHT}>
           <G stroke={applyAlpha(colors.accent, 0.45)} strokeWidth={1.5} fill="none">
             <Rect

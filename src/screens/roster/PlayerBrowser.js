@@ -7,6 +7,7 @@ import { SearchIcon, SearchXIcon, UserPlusIcon, XIcon } from '../../components/i
 import { Column, Row } from '../../components/Stack.js';
 import { TextButton } from '../../components/TextButton.js';
 import { TextField } from '../../components/TextField.js';
+import { useScreenSize } from '../../components/useScreenSize.js';
 import { searchPlayers } from '../../features/players/searchPlayers.js';
 import { normalizeText } from '../../features/text.js';
 import { useActions } from '../../store/StoreContext.js';
@@ -16,6 +17,7 @@ import { PlayerList } from './PlayerList.js';
 /** The search field, All and None, and the players who match. */
 export function PlayerBrowser({ players, onAdd, onEdit }) {
   const { setAvailability } = useActions();
+  const { isNarrow } = useScreenSize();
   const [query, setQuery] = useState('');
   // The field shows a keystroke at once, and the list follows in a render that can be interrupted.
   const listedQuery = useDeferredValue(query);
@@ -38,7 +40,7 @@ export function PlayerBrowser({ players, onAdd, onEdit }) {
         <Column fills>
           <TextField
             label="Search players"
-            placeholder="Search players"
+            placeholder={isNarrow ? 'Search' : 'Search players'}
             isLabelHidden
             icon={SearchIcon}
             returnKeyType="search"

@@ -1,30 +1,33 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { screenContentStyle } from '../../components/ScreenFrame.js';
 import { useActions } from '../../store/StoreContext.js';
 import { spacing } from '../../theme/layout.js';
 import { PlayerRow } from './PlayerRow.js';
 
-// Keys by position let a search reuse the mounted rows, which costs far less than mounting new ones.
-const getRowKey = (player, index) => String(index);
+const getPlayerId = (player) => player.id;
 
 export function PlayerList({ players, onEdit }) {
   const { setAvailability, deletePlayer } = useActions();
   const toggleAvailability = (player) => setAvailability([player.id], !player.available);
+
+  function deleteRow(playerId) {
+    // The search keyboard would cover the Undo snackbar.
+    Keyboard.dismiss();
+    deletePlayer(playerId);
+  }
+
   const renderRow = ({ item }) => (
-    <PlayerRow
-      player={item}
-      onEdit={onEdit}
-      onToggle={toggleAvailability}
-      onDelete={deletePlayer}
-    />
+    <PlayerRow player={item} onEdit={onEdit} onToggle={toggleAvailability} onDelete={deleteRow} />
   );
 
   return (
     <FlatList
       data={players}
-      keyExtractor={getRowKey}
+      keyExtractor={getPlayerId}
       renderItem={renderRow}
       strictMode
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

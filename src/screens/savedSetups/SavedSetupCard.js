@@ -39,10 +39,8 @@ export function SavedSetupCard({ setup, onOpen, onDelete }) {
           {...createDeleteActionProps(deleteSetup)}
         >
           <Column gap="xs" style={styles.heading}>
-            <Row>
-              <AppText variant="label" numberOfLines={2}>
-                {title}
-              </AppText>
+            <Row style={styles.titleRow}>
+              <AppText variant="label">{title}</AppText>
               <BalanceBadge label={setup.balanceLabel} />
             </Row>
             <Caption>{details}</Caption>
@@ -69,6 +67,7 @@ export function SavedSetupCard({ setup, onOpen, onDelete }) {
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
   heading: { paddingRight: sizes.touchTarget - spacing.sm },
+  titleRow: { flexWrap: 'wrap', rowGap: spacing.xs },
   teamName: { marginTop: 6 },
   deleteButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

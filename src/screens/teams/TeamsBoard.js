@@ -1,4 +1,4 @@
-import { useIsNarrow } from '../../components/useIsNarrow.js';
+import { useScreenSize } from '../../components/useScreenSize.js';
 import { createLineups } from '../../features/setups/lineup.js';
 import { hasLocks } from '../../features/setups/setup.js';
 import { BalanceCard } from './board/BalanceCard.js';
@@ -10,7 +10,7 @@ function describeProof(setup) {
 }
 
 export function TeamsBoard({ setup, view, onTeamPress, onPlayerPress }) {
-  const isNarrow = useIsNarrow();
+  const { isNarrow } = useScreenSize();
   const { balance, lineups } = createLineups(setup, { isRanked: true });
 
   return (

@@ -3,13 +3,13 @@ import { IconButton } from '../../components/IconButton.js';
 import { ShareIcon, ShuffleIcon, UndoIcon } from '../../components/icons.js';
 import { Notice } from '../../components/Notice.js';
 import { Row } from '../../components/Stack.js';
-import { useIsNarrow } from '../../components/useIsNarrow.js';
+import { useScreenSize } from '../../components/useScreenSize.js';
 import { useAppState } from '../../store/StoreContext.js';
 import { sizes } from '../../theme/layout.js';
 
 export function TeamsFooter({ imageShare, onUndo, onShuffle }) {
   const canUndo = useAppState((state) => state.previousSetup !== null);
-  const showsIcons = !useIsNarrow();
+  const showsIcons = !useScreenSize().isNarrow;
 
   return (
     <>

@@ -1,15 +1,7 @@
 import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import {
-  BookmarkIcon,
-  ListIcon,
-  ShirtIcon,
-  SlidersHorizontalIcon,
-  UserPlusIcon,
-} from '../../components/icons.js';
+import { SlidersHorizontalIcon, UserPlusIcon } from '../../components/icons.js';
 import { ScreenScrollView } from '../../components/ScreenFrame.js';
-import { ScreenHeader } from '../../components/ScreenHeader.js';
-import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { Column, Row } from '../../components/Stack.js';
 import { TextButton } from '../../components/TextButton.js';
 import { fitsPitch } from '../../features/setups/lineup.js';
@@ -27,6 +19,7 @@ import { TeamStyleSheet } from './sheets/TeamStyleSheet.js';
 import { describeShuffleResult, describeUnchangedShuffle } from './shuffleMessages.js';
 import { TeamsBoard } from './TeamsBoard.js';
 import { TeamsFooter } from './TeamsFooter.js';
+import { TeamsHeader } from './TeamsHeader.js';
 
 const SHEET_BY_NAME = {
   latePlayer: LatePlayerSheet,
@@ -35,11 +28,6 @@ const SHEET_BY_NAME = {
   saveSetup: SaveSetupSheet,
   teamStyle: TeamStyleSheet,
 };
-
-const VIEW_OPTIONS = [
-  { value: 'list', label: 'List view', icon: ListIcon },
-  { value: 'pitch', label: 'Pitch view', icon: ShirtIcon },
-];
 
 export function TeamsScreen({ navigation }) {
   const { playHaptic } = useServices();
@@ -78,31 +66,23 @@ export function TeamsScreen({ navigation }) {
     showMessage('Change undone');
   }
 
-  const header = (
-    <ScreenHeader title="Teams" onBack={navigation.goBack}>
-      <Row>
-        {fitsPitch(setup) && (
-          <SegmentedControl
-            label="View"
-            isIconOnly
-            options={VIEW_OPTIONS}
-            value={view}
-            onChange={(teamsView) =>
-              attemptAction(() => updateSettings({ teamsView }), showMessage)
-            }
-          />
-        )}
-        <TextButton label="Save" icon={BookmarkIcon} onPress={() => openSheet('saveSetup')} />
-      </Row>
-    </ScreenHeader>
-  );
+  function changeView(teamsView) {
+    attemptAction(() => updateSettings({ teamsView }), showMessage);
+  }
 
   return (
     <Column fills>
       {imageShare.imageElement}
       <AppScreen
         message={message}
-        header={header}
+        header={
+          <TeamsHeader
+            view={fitsPitch(setup) ? view : null}
+            onBack={navigation.goBack}
+            onViewChange={changeView}
+            onSave={() => openSheet('saveSetup')}
+          />
+        }
         footer={
           <TeamsFooter imageShare={imageShare} onUndo={undoChange} onShuffle={shuffleTeams} />
         }

@@ -9,9 +9,10 @@ export const UNDO_TIMEOUT_MS = 5000;
 export function createDeletionActions({ getState, setState, applyChanges, writer }) {
   let completionTimeout;
 
-  function completeDeletion() {
+  /** With `key`, completes only a deletion from that key. */
+  function completeDeletion(key) {
     const { pendingDeletion } = getState();
-    if (!pendingDeletion) return;
+    if (!pendingDeletion || (key && key !== pendingDeletion.key)) return;
     clearTimeout(completionTimeout);
     setState({ pendingDeletion: null });
     writer.scheduleWrite(pendingDeletion.key);
@@ -26,7 +27,7 @@ export function createDeletionActions({ getState, setState, applyChanges, writer
       [key]: entries.filter((candidate) => candidate !== entry),
       pendingDeletion: { key, entry },
     });
-    completionTimeout = setTimeout(completeDeletion, UNDO_TIMEOUT_MS);
+    completionTimeout = setTimeout(() => completeDeletion(), UNDO_TIMEOUT_MS);
   }
 
   return {

@@ -23,18 +23,19 @@ export function createPlayerActions({ getState, applyChanges, createId }, comple
     return { player, players: insertByName(otherPlayers, player) };
   }
 
-  /** The limits are checked without the pending player, so that deletion can no longer be undone. */
-  function applyRosterGrowth(changes) {
+  function applyRosterChanges(changes) {
+    const isGrowing = changes.players.length > getState().players.length;
     validateStoredSize('players', changes.players);
     applyChanges(changes);
-    completeDeletion();
+    // Restoring a deleted player now could pass the roster limit.
+    if (isGrowing) completeDeletion('players');
   }
 
   return {
     /** Adds a player, or updates the one with playerId. Returns the player. */
     savePlayer(fields, playerId) {
       const { player, players } = buildPlayerChange(fields, playerId);
-      applyRosterGrowth({ players });
+      applyRosterChanges({ players });
       return player;
     },
 
@@ -43,7 +44,7 @@ export function createPlayerActions({ getState, applyChanges, createId }, comple
       const { player, players } = buildPlayerChange({ ...fields, available: true }, playerId);
       const previousSetup = getState().currentSetup;
       const currentSetup = addLatePlayer(previousSetup, player);
-      applyRosterGrowth({ players, currentSetup, previousSetup });
+      applyRosterChanges({ players, currentSetup, previousSetup });
       return { player, team: findTeamOfPlayer(currentSetup, player.id) };
     },
 
@@ -61,9 +62,10 @@ export function createPlayerActions({ getState, applyChanges, createId }, comple
     importPlayers(importedPlayers, { replaceRoster }) {
       const roster = replaceRoster ? [] : getState().players;
       const timestamp = new Date().toISOString();
-      applyRosterGrowth({
+      applyRosterChanges({
         players: mergePlayers(roster, importedPlayers, { createId, timestamp }),
       });
+      completeDeletion();
     },
   };
 }

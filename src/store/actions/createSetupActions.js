@@ -79,7 +79,7 @@ export function createSetupActions(context, completeDeletion) {
       validateStoredSize('setups', setups);
       applyChanges({ ...changes, setups });
       // Restoring a deleted setup now could pass the size limit or repeat this setup's id.
-      completeDeletion();
+      completeDeletion('setups');
     },
   };
 }

@@ -11,7 +11,7 @@ import { Column } from '../../../components/Stack.js';
 import { TextField } from '../../../components/TextField.js';
 import { MAX_PLAYER_NAME_LENGTH } from '../../../features/limits.js';
 import { NEW_PLAYER_FIELDS, playerNameSchema } from '../../../features/players/playerSchema.js';
-import { searchPlayers } from '../../../features/players/searchPlayers.js';
+import { isNameInUse, searchPlayers } from '../../../features/players/searchPlayers.js';
 import { useActions, useAppState } from '../../../store/StoreContext.js';
 import { colors } from '../../../theme/colors.js';
 import { formatInteger, formatRole } from '../../shared/format.js';
@@ -67,6 +67,7 @@ export function LatePlayerSheet({ setup, onMessage, onClosed }) {
 
   const updateFields = (changes) => setFields((current) => ({ ...current, ...changes }));
   const candidates = searchPlayers(absentPlayers, fields.name);
+  const isDuplicate = sheet.phase === 'open' && isNameInUse(setup.players, fields.name);
   const hasName = fields.name.trim() !== '';
   const showsNewPlayer = hasName || absentPlayers.length === 0;
 
@@ -105,7 +106,11 @@ export function LatePlayerSheet({ setup, onMessage, onClosed }) {
         value={fields.name}
         onChangeText={(name) => updateFields({ name })}
         errorMessage={nameError}
-        hint="They join the smaller side, and nobody else moves."
+        hint={
+          isDuplicate
+            ? 'A player with this name is already in the match.'
+            : 'They join the smaller side, and nobody else moves.'
+        }
       />
       {candidates.length > 0 && <CandidateList players={candidates} onSelect={addPlayer} />}
       {showsNewPlayer && <PlayerAbilityFields fields={fields} onChange={updateFields} />}
