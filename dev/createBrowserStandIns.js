@@ -2,6 +2,8 @@ import { loadAsync } from 'expo-font';
 import html2canvas from 'html2canvas';
 import { FONT_FILES } from '../src/theme/typography.js';
 
+const MAX_TAP_DISTANCE = 10;
+
 /**
  * Loads the fonts from memory, as a phone loads them from its bundle. The browser capture clones
  * the page, and the clone would otherwise request each font file again.
@@ -21,6 +23,21 @@ async function renderToPngUrl(view) {
   return (await html2canvas(view, { ignoreElements, logging: false })).toDataURL();
 }
 
+/** On a phone a drag never ends in a tap. With a mouse it would, so a swiped row would also open. */
+function suppressClicksAfterDrags() {
+  let startX;
+  const options = { capture: true };
+  window.addEventListener('pointerdown', (event) => (startX = event.clientX), options);
+  window.addEventListener(
+    'click',
+    (event) => {
+      const isDrag = event.detail > 0 && Math.abs(event.clientX - startX) > MAX_TAP_DISTANCE;
+      if (isDrag && event.pointerType === 'mouse') event.stopPropagation();
+    },
+    options,
+  );
+}
+
 function downloadFile(fileName, url) {
   Object.assign(document.createElement('a'), { download: fileName, href: url }).click();
 }
@@ -36,6 +53,7 @@ function selectFile() {
 
 /** Resolves to the services that a browser lacks. Sharing or saving a file downloads it. */
 export async function createBrowserStandIns() {
+  suppressClicksAfterDrags();
   await loadFontsIntoMemory();
   const urlByFileName = new Map();
   const createTextUrl = (text) => URL.createObjectURL(new Blob([text]));

@@ -14,7 +14,7 @@ export const SAMPLE_FILE_TEXT = readFileSync(
 export const SAMPLE_PLAYERS = JSON.parse(SAMPLE_FILE_TEXT).players.map(createPlayer);
 
 /** Returns playerCount of the sample players, goalkeeperCount of them goalkeepers. */
-export function selectSamplePlayers(playerCount, goalkeeperCount = 2) {
+function selectSamplePlayers(playerCount, goalkeeperCount = 2) {
   return [...SAMPLE_PLAYERS.slice(0, goalkeeperCount), ...SAMPLE_PLAYERS.slice(4)].slice(
     0,
     playerCount,

@@ -29,7 +29,7 @@ export const teamColorSchema = v.pipe(
   v.transform((text) => `#${text.slice(-6).toUpperCase()}`),
 );
 
-export const teamStyleSchema = v.object({ name: teamNameSchema, color: teamColorSchema });
+const teamStyleSchema = v.object({ name: teamNameSchema, color: teamColorSchema });
 
 /** Returns teamCount styles: those of previousTeams, then defaults in colors not yet in use. */
 export function createTeamStyles(teamCount, previousTeams) {

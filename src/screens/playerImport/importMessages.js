@@ -10,7 +10,7 @@ import { formatCount, formatInteger } from '../shared/format.js';
 const CAUSE_BY_FILE_ERROR_CODE = {
   fileTooLarge: 'It is larger than 1 MB.',
   notUtf8: 'It is not UTF-8 text. If you edited it, save it again as UTF-8.',
-  notJson: 'It is not JSON, or part of it is missing.',
+  notJson: 'It is not valid JSON. It may be empty or cut off, or have a stray comma or comment.',
   noPlayerList: 'It has no list of players.',
   tooManyEntries: `It has far more than the ${formatInteger(MAX_ROSTER_SIZE)} players a roster can hold.`,
   newerVersion: 'It comes from a newer Levelkick. Update the app, then try again.',

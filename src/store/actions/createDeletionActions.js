@@ -1,6 +1,6 @@
 import { insertByName } from '../../features/players/sortPlayers.js';
 
-export const UNDO_TIMEOUT_MS = 5000;
+const UNDO_TIMEOUT_MS = 5000;
 
 /**
  * A deleted player or saved setup leaves the state at once and waits in pendingDeletion. It leaves
