@@ -5,7 +5,7 @@ import { getPercentile } from '../scripts/benchmark/statistics.js';
 import { serializePlayerFile } from '../src/features/playerFile/serializePlayerFile.js';
 import { createLargeRoster, createSavedSetups } from '../test/createLargeData.js';
 import { createRandom } from '../test/createRandom.js';
-import { createStopwatch } from './support/createStopwatch.js';
+import { createStopwatch, IDLE_DELAY_MS } from './support/createStopwatch.js';
 import { startPreview } from './support/startPreview.js';
 
 const CPU_SLOWDOWN = Number(process.argv[2] ?? 4);
@@ -31,6 +31,7 @@ async function measureTeams(phone, { timeTap, timeDownload }) {
 
 async function measureRoster(phone, { timeTap, timeEvent }) {
   const { page } = phone;
+  await page.waitForTimeout(IDLE_DELAY_MS);
   const firstLabel = await page.locator(CHECKBOXES).first().getAttribute('aria-label');
   await timeTap('checkbox', CHECKBOXES, firstLabel, 'checkbox');
   await phone.tap('Select none');

@@ -1,5 +1,5 @@
 /** Lets the previous step's animations, writes and list rendering finish. */
-const IDLE_DELAY_MS = 800;
+export const IDLE_DELAY_MS = 800;
 
 /**
  * Runs in the page. Sets window.response to a promise of the milliseconds from the next event of
@@ -12,7 +12,9 @@ function observeResponse({ eventType, selector }) {
       .join();
   const initialState = readState();
 
-  window.response = new Promise((resolve) => {
+  window.response = new Promise((resolve, reject) => {
+    setTimeout(() => reject(new Error(`${selector} did not change within 15 s`)), 15_000);
+
     function waitForChange(startTime) {
       requestAnimationFrame(() => {
         if (readState() === initialState) waitForChange(startTime);

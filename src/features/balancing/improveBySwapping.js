@@ -6,7 +6,7 @@ const MAX_PASS_COUNT = 200;
  * Step 5: swaps unlocked players of the same role whenever that reduces the gap, until a pass
  * keeps no swap. Returns the draft with the improved teams.
  */
-export function improveBySwapping(draft, { referenceSize }) {
+export function improveBySwapping(draft, { referenceSize, gapLowerBound }) {
   const teams = draft.teams.map((players) => [...players]);
   const totals = teams.map(sumRatings);
   const sizes = teams.map((players) => players.length);
@@ -38,9 +38,10 @@ export function improveBySwapping(draft, { referenceSize }) {
   }
 
   function runSwapPass(positions) {
-    for (let firstIndex = 0; firstIndex < positions.length && gap > 0; firstIndex += 1) {
+    for (let firstIndex = 0; firstIndex < positions.length; firstIndex += 1) {
+      if (gap === gapLowerBound) return;
+      const first = positions[firstIndex];
       for (let secondIndex = firstIndex + 1; secondIndex < positions.length; secondIndex += 1) {
-        const first = positions[firstIndex];
         const second = positions[secondIndex];
         if (first.team !== second.team) swapIfBetter(first, second);
       }

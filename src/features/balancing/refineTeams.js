@@ -34,11 +34,17 @@ function exchangeTiedGoalkeepers(teams, { slotGoalkeepers, fieldPlayers }) {
 function findGapRange(problem, draftedTeams, search) {
   if (!problem.isGapLimited) {
     const maxGap = (MAX_RATING / RATING_STEP) * problem.referenceSize;
-    return { minGap: 0, maxGap, isLowerBound: true, knownSplits: [draftedTeams] };
+    return {
+      minGap: problem.gapLowerBound,
+      maxGap,
+      isLowerBound: true,
+      knownSplits: [draftedTeams],
+    };
   }
 
   const draftedGap = calculateSplitGap(draftedTeams, problem);
-  const fairestTeams = search.findSplit({ minGap: 0, maxGap: draftedGap - 1 }) ?? draftedTeams;
+  const fairestTeams =
+    search.findSplit({ minGap: problem.gapLowerBound, maxGap: draftedGap - 1 }) ?? draftedTeams;
   const minGap = calculateSplitGap(fairestTeams, problem);
   const maxGap = minGap + problem.gapTolerance;
   return {

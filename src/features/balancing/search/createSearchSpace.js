@@ -44,8 +44,8 @@ export function createSearchSpace(problem, draft, topPlayers) {
     (player) => rotations[teams.findIndex((team) => team.includes(player))],
   );
 
-  // No lookup counts more players than two larger teams out of four have.
-  const maxCount = Math.floor(problem.players.length / 2) + 1;
+  // A lookup covers one team, or with four teams a pair of them.
+  const maxCount = (problem.sizeRule.baseSize + 1) * (problem.teamCount === 4 ? 2 : 1);
 
   return {
     problem,
