@@ -61,7 +61,8 @@ export function PlayerBrowser({ players, onAdd, onEdit }) {
         />
       </Row>
       {visiblePlayers.length > 0 ? (
-        <PlayerList players={visiblePlayers} onEdit={onEdit} />
+        // A new list per query starts at the top, and renders its first screen before the rest.
+        <PlayerList key={listedQuery} players={visiblePlayers} onEdit={onEdit} />
       ) : (
         <EmptyState
           isTopAligned
