@@ -17,11 +17,17 @@ export function TextField({
   characterLimit,
   errorMessage,
   hint,
+  onFocusChange,
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(errorMessage);
   const characterCount = countCodePoints(normalizeText(inputProps.value));
+
+  function changeFocus(hasFocus) {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
 
   return (
     <Column gap="sm">
@@ -37,8 +43,8 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
           style={styles.input}
           {...inputProps}
         />

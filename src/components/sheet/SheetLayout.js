@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../theme/layout.js';
 import { AppText } from '../AppText.js';
@@ -5,8 +6,14 @@ import { IconButton } from '../IconButton.js';
 import { ChevronLeftIcon, XIcon } from '../icons.js';
 import { Column, Row } from '../Stack.js';
 
-/** `title` is text or an element. Only `children` scroll, so the keyboard never hides the footer. */
-export function SheetLayout({ title, headerAction, footer, onBack, onClose, children }) {
+/**
+ * `title` is text or an element. Only `children` scroll, so the keyboard never hides the footer.
+ * keepsEndInView is for a focused field at the end, which the keyboard would push out of sight.
+ */
+export function SheetLayout({ title, footer, keepsEndInView, onBack, onClose, children }) {
+  const scrollViewRef = useRef(null);
+  const handleResize = () => keepsEndInView && scrollViewRef.current?.scrollToEnd();
+
   return (
     <>
       <Row gap="xs" style={[styles.header, onBack && styles.withBackButton]}>
@@ -22,10 +29,15 @@ export function SheetLayout({ title, headerAction, footer, onBack, onClose, chil
             title
           )}
         </Column>
-        {headerAction}
         <IconButton label="Close" icon={XIcon} variant="subtle" onPress={onClose} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        onLayout={handleResize}
+        onContentSizeChange={handleResize}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       {footer && (

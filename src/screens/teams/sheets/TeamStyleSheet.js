@@ -28,6 +28,7 @@ export function TeamStyleSheet({ setup, teamIndex, onClosed }) {
   // The preview keeps the last valid color while a hex code is half typed.
   const [color, setColor] = useState(lineup.color);
   const [hasFailedSubmit, setHasFailedSubmit] = useState(false);
+  const [isHexFocused, setIsHexFocused] = useState(false);
   const { nameError, validateName } = useNameValidation(name, teamNameSchema, MAX_TEAM_NAME_LENGTH);
 
   const isHexValid = v.is(teamColorSchema, hexText);
@@ -51,6 +52,7 @@ export function TeamStyleSheet({ setup, teamIndex, onClosed }) {
       sheet={sheet}
       title="Team style"
       hasUnsavedInput={isChanged}
+      keepsEndInView={isHexFocused}
       footer={<ActionButton label="Apply" onPress={applyStyle} />}
     >
       <Card padding="none">
@@ -78,6 +80,7 @@ export function TeamStyleSheet({ setup, teamIndex, onClosed }) {
         selectTextOnFocus
         value={hexText}
         onChangeText={changeHexText}
+        onFocusChange={setIsHexFocused}
         errorMessage={
           hasFailedSubmit && !isHexValid ? 'Use 6 characters from 0–9 and A–F, like D32F2F.' : null
         }
