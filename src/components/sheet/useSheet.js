@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { durations } from '../../theme/layout.js';
 import { useMotionDuration } from '../useMotionDuration.js';
@@ -14,7 +14,8 @@ export function useSheet(onClosed) {
   const duration = useMotionDuration(durations.medium);
 
   // KeyboardAvoidingView learns of a keyboard only when it opens, so none may be open already.
-  useEffect(() => Keyboard.dismiss(), []);
+  // A layout effect runs before onShow, which may focus a field of the sheet.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   function finishClosing() {
     onClosed();
