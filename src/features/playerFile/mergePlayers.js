@@ -3,11 +3,15 @@ import { validateRosterSize } from '../players/roster.js';
 import { getSearchKey } from '../players/searchPlayers.js';
 import { sortByName } from '../players/sortPlayers.js';
 
+function listNewPlayers(roster, importedPlayers) {
+  const rosterIds = new Set(roster.map((player) => player.id));
+  return importedPlayers.filter((player) => !rosterIds.has(player.id));
+}
+
 /** Returns the counts that the import preview shows. */
 export function summarizeMerge(roster, importedPlayers) {
-  const rosterIds = new Set(roster.map((player) => player.id));
   const rosterNames = new Set(roster.map(getSearchKey));
-  const newPlayers = importedPlayers.filter((player) => !rosterIds.has(player.id));
+  const newPlayers = listNewPlayers(roster, importedPlayers);
   return {
     newCount: newPlayers.length,
     updatedCount: importedPlayers.length - newPlayers.length,
@@ -20,10 +24,9 @@ export function summarizeMerge(roster, importedPlayers) {
  * added. Replacing a roster is a merge into an empty one.
  */
 export function mergePlayers(roster, importedPlayers, { createId, timestamp }) {
-  const playerById = new Map(roster.map((player) => [player.id, player]));
-  const newCount = importedPlayers.filter((player) => !playerById.has(player.id)).length;
-  validateRosterSize(roster.length + newCount);
+  validateRosterSize(roster.length + listNewPlayers(roster, importedPlayers).length);
 
+  const playerById = new Map(roster.map((player) => [player.id, player]));
   for (const { id = createId(), name, rating, isGoalkeeper } of importedPlayers) {
     const previous = playerById.get(id) ?? { id, ...NEW_PLAYER_FIELDS, createdAt: timestamp };
     playerById.set(id, {

@@ -1,6 +1,6 @@
 import { generateTeams } from '../balancing/generateTeams.js';
 import { createSnapshot } from '../players/playerSchema.js';
-import { updateSplit } from './setup.js';
+import { getSplit, updateSplit } from './setup.js';
 import { validateMatchSize } from './setupRules.js';
 import { createTeamStyles } from './teamStyle.js';
 
@@ -36,6 +36,5 @@ export function createSetup({ players, previousTeams = [], getRandomNumber, ...f
 
 /** Regenerates the teams from the setup's snapshots, keeping its locks. */
 export function shuffleSetup(setup, getRandomNumber) {
-  const currentTeamPlayerIds = setup.teams.map((team) => team.playerIds);
-  return assignGeneratedTeams(setup, { currentTeamPlayerIds, getRandomNumber });
+  return assignGeneratedTeams(setup, { currentTeamPlayerIds: getSplit(setup), getRandomNumber });
 }

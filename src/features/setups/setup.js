@@ -14,6 +14,11 @@ export function getTeamPlayers({ teams, players }) {
   return teams.map((team) => team.playerIds.map((id) => playerById.get(id)));
 }
 
+/** Returns one array of player ids per team. */
+export function getSplit(setup) {
+  return setup.teams.map((team) => team.playerIds);
+}
+
 export function findPlayer(setup, playerId) {
   return setup.players.find((player) => player.id === playerId);
 }

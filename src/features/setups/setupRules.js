@@ -15,23 +15,26 @@ export function validateMatchSize(playerCount) {
   }
 }
 
+/** Returns the first of `teams` whose locks fit no even split, which would prevent a shuffle. */
+export function findOverlockedTeam(teams) {
+  const playerCount = teams.reduce((count, team) => count + team.playerIds.length, 0);
+  const lockedCounts = teams.map((team) => team.lockedIds.length);
+  return teams[findOverfullTeamIndex(lockedCounts, calculateSizeRule(playerCount, teams.length))];
+}
+
 /**
- * Throws unless the locks of all teams together fit an even split, which keeps a shuffle possible.
- * When teams compete for one extra player, the error names the team at editedTeamIndex.
+ * Throws unless the locks of all teams together fit an even split. When teams compete for one
+ * extra player, the error names the team at editedTeamIndex.
  */
 export function validateLocks(teams, editedTeamIndex) {
-  const playerCount = teams.reduce((count, team) => count + team.playerIds.length, 0);
-  const orderedTeams = [
+  const overlockedTeam = findOverlockedTeam([
     ...teams.filter((team) => team.index !== editedTeamIndex),
     ...teams.filter((team) => team.index === editedTeamIndex),
-  ];
-  const lockedCounts = orderedTeams.map((team) => team.lockedIds.length);
-  const sizeRule = calculateSizeRule(playerCount, teams.length);
-
-  const team = orderedTeams[findOverfullTeamIndex(lockedCounts, sizeRule)];
-  if (team) {
-    const message = `teams[${team.index}].lockedIds.length ${team.lockedIds.length} exceeds the team's share of ${playerCount} players`;
-    throw new RuleError('tooManyLocks', message, { teamName: team.name });
+  ]);
+  if (overlockedTeam) {
+    const { index, name, lockedIds } = overlockedTeam;
+    const message = `teams[${index}].lockedIds.length must fit an even split, received ${lockedIds.length}`;
+    throw new RuleError('tooManyLocks', message, { teamName: name });
   }
 }
 

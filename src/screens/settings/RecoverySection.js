@@ -31,7 +31,7 @@ export function RecoverySection({ onMessage }) {
   const { loadRecoveryCopies, deleteRecoveryCopy } = useActions();
   const copies = useAppState((state) => state.recoveryCopies);
   const corruptValues = useAppState((state) => state.corruptValues);
-  const { hasFailed, shareCopy } = useRecoveryShare();
+  const { errorMessage, shareCopy } = useRecoveryShare();
   const [keyToDelete, setKeyToDelete] = useState(null);
 
   useEffect(() => {
@@ -55,7 +55,7 @@ export function RecoverySection({ onMessage }) {
           />
         ))}
       </Card>
-      <ErrorNotice message={hasFailed && 'The copy could not be shared. Try again.'} />
+      <ErrorNotice message={errorMessage} />
       {keyToDelete && (
         <ConfirmationSheet
           title="Delete this copy?"

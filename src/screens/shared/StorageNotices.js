@@ -56,15 +56,13 @@ function ReadErrorNotice({ unreadKeys }) {
 
 function CorruptValueNotice({ corruptValue }) {
   const { dismissCorruptValue } = useActions();
-  const { hasFailed, shareCopy } = useRecoveryShare();
+  const { errorMessage, shareCopy } = useRecoveryShare();
 
   return (
     <Notice
       title={`Some of your ${DATA_NAME_BY_KEY[corruptValue.sourceKey]} could not be read`}
       message={
-        hasFailed
-          ? 'The copy could not be shared. Try again.'
-          : 'Everything else is here. A copy of the damaged data is kept in Settings.'
+        errorMessage ?? 'Everything else is here. A copy of the damaged data is kept in Settings.'
       }
       actions={[
         { label: 'Dismiss', onPress: () => dismissCorruptValue(corruptValue.recoveryKey) },

@@ -25,6 +25,10 @@ export function formatRole({ isGoalkeeper }) {
   return isGoalkeeper ? 'Goalkeeper' : 'Field';
 }
 
+export function formatRoleAndRating(player) {
+  return `${formatRole(player)} · ${player.rating}`;
+}
+
 /** A setup with a blank title goes by its date. */
 export function formatSetupTitle(setup) {
   return setup.title || formatDate(setup.createdAt);

@@ -3,11 +3,11 @@ import { useActions } from '../../store/StoreContext.js';
 import { formatFileName } from './format.js';
 import { useShareTask } from './useShareTask.js';
 
-/** Returns useShareTask's state and shareCopy(copy), for a corrupt value or a recovery copy. */
+/** Returns { errorMessage, shareCopy }. shareCopy takes a corrupt value or a recovery copy. */
 export function useRecoveryShare() {
   const { writeSharedFile } = useServices();
   const { readRecoveryCopy } = useActions();
-  const { shareCreatedFile, ...status } = useShareTask();
+  const { shareCreatedFile, hasFailed } = useShareTask();
 
   function shareCopy({ sourceKey, recoveryKey, rawValue }) {
     const fileName = formatFileName(`recovered-${sourceKey}`, 'txt');
@@ -17,5 +17,5 @@ export function useRecoveryShare() {
     );
   }
 
-  return { ...status, shareCopy };
+  return { errorMessage: hasFailed ? 'The copy could not be shared. Try again.' : null, shareCopy };
 }

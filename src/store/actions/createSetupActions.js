@@ -2,10 +2,8 @@ import * as v from 'valibot';
 import { haveSameTeammates } from '../../features/balancing/teammates.js';
 import { getAvailablePlayers } from '../../features/players/roster.js';
 import { createSetup, shuffleSetup } from '../../features/setups/createSetup.js';
-import { setupTitleSchema } from '../../features/setups/setup.js';
+import { getSplit, setupTitleSchema } from '../../features/setups/setup.js';
 import { validateStoredSize } from '../persistence/createChangeApplier.js';
-
-const getSplit = (setup) => setup.teams.map((team) => team.playerIds);
 
 export function createSetupActions(context, completeDeletion) {
   const { getState, applyChanges, createId, getRandomNumber } = context;

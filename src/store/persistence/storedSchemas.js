@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { calculateSizeRule, findOverfullTeamIndex } from '../../features/balancing/teamSizes.js';
 import {
   MAX_RANDOMNESS,
   MAX_TEAM_COUNT,
@@ -7,6 +6,7 @@ import {
   MIN_TEAM_SIZE,
 } from '../../features/limits.js';
 import { ratingSchema } from '../../features/players/playerSchema.js';
+import { findOverlockedTeam } from '../../features/setups/setupRules.js';
 import { teamColorSchema } from '../../features/setups/teamStyle.js';
 
 // These schemas check what the app needs in order to use a value. They leave out the length rules
@@ -52,14 +52,13 @@ const teamSchema = v.object({
 function isConsistentSetup({ teamCount, teams, players }) {
   const assignedIds = teams.flatMap((team) => team.playerIds);
   const unassignedIds = new Set(players.map((player) => player.id));
-  const lockedCounts = teams.map((team) => team.lockedIds.length);
   return (
     teams.length === teamCount &&
     teams.every((team, index) => team.index === index) &&
     teams.every((team) => team.lockedIds.every((id) => team.playerIds.includes(id))) &&
     assignedIds.length === players.length &&
     assignedIds.every((id) => unassignedIds.delete(id)) &&
-    findOverfullTeamIndex(lockedCounts, calculateSizeRule(players.length, teamCount)) === -1
+    !findOverlockedTeam(teams)
   );
 }
 

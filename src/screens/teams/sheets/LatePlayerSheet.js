@@ -14,7 +14,7 @@ import { NEW_PLAYER_FIELDS, playerNameSchema } from '../../../features/players/p
 import { isNameInUse, searchPlayers } from '../../../features/players/searchPlayers.js';
 import { useActions, useAppState } from '../../../store/StoreContext.js';
 import { colors } from '../../../theme/colors.js';
-import { formatInteger, formatRole } from '../../shared/format.js';
+import { formatInteger, formatRoleAndRating } from '../../shared/format.js';
 import { PlayerAbilityFields } from '../../shared/PlayerAbilityFields.js';
 import { attemptAction } from '../../shared/ruleMessages.js';
 import { useNameValidation } from '../../shared/useNameValidation.js';
@@ -38,7 +38,7 @@ function CandidateList({ players, onSelect }) {
           leading={<Avatar name={player.name} />}
           title={player.name}
           accessibleLabel={`Add ${player.name}`}
-          description={`${formatRole(player)} · ${player.rating}`}
+          description={formatRoleAndRating(player)}
           trailing={<PlusIcon color={colors.accent} size={20} />}
           onPress={() => onSelect(player)}
         />

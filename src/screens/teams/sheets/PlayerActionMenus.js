@@ -12,7 +12,7 @@ import { Shirt } from '../../../components/Shirt.js';
 import { listSwapOptions } from '../../../features/setups/movePlayers.js';
 import { colors } from '../../../theme/colors.js';
 import { getTeamPalette } from '../../../theme/teamPalette.js';
-import { formatCount, formatDecimal, formatRole } from '../../shared/format.js';
+import { formatCount, formatDecimal, formatRoleAndRating } from '../../shared/format.js';
 
 const renderTeamShirt = (team) => <Shirt kit={getTeamPalette(team.color).kit} size={28} />;
 
@@ -102,7 +102,7 @@ export function SwapMenu({ setup, player, edits }) {
       leading={renderTeamShirt(team)}
       title={partner.name}
       accessibleLabel={`Swap with ${partner.name}, gap ${formatDecimal(gap)}`}
-      description={`${team.name} · ${formatRole(partner)} · ${partner.rating}`}
+      description={`${team.name} · ${formatRoleAndRating(partner)}`}
       trailing={<ResultingGap gap={gap} currentGap={setup.gap} />}
       onPress={() => edits.swapWith(partner)}
     />

@@ -13,7 +13,7 @@ import { findPlayer, findTeamOfPlayer, isPlayerLocked } from '../../../features/
 import { useServices } from '../../../services/ServicesContext.js';
 import { useActions } from '../../../store/StoreContext.js';
 import { spacing } from '../../../theme/layout.js';
-import { formatRole } from '../../shared/format.js';
+import { formatRoleAndRating } from '../../shared/format.js';
 import { attemptAction } from '../../shared/ruleMessages.js';
 import { MainMenu, MoveMenu, SwapMenu } from './PlayerActionMenus.js';
 
@@ -31,7 +31,7 @@ function PlayerHeading({ player, team }) {
         <AppText variant="heading" role="heading">
           {player.name}
         </AppText>
-        <Caption>{`${team.name} · ${formatRole(player)} · ${player.rating}`}</Caption>
+        <Caption>{`${team.name} · ${formatRoleAndRating(player)}`}</Caption>
       </Column>
     </Row>
   );
