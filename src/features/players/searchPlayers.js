@@ -1,4 +1,4 @@
-import { normalizeText } from '../text.js';
+import { normalizeText, removeInvisibleCharacters } from '../text.js';
 
 // Letters that Unicode does not decompose into a base letter and an accent.
 const BASE_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ð: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', ς: 'σ' };
@@ -7,38 +7,79 @@ const BASE_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`
 // Combining accents of the Latin, Greek and Cyrillic scripts, and Arabic vowel marks.
 const ACCENT_PATTERN = /[\u0300-\u036f\u064b-\u065f]/g;
 
-const searchKeyByPlayer = new WeakMap();
+const APOSTROPHE_PATTERN = /['`´‘’ʻʼ′]/g;
+const HYPHEN_PATTERN = /[-\u2010-\u2015]/g;
+const WORD_PATTERN = /[^\s.,()"“”\u2010-\u2015-]+/g;
+const NON_ASCII_PATTERN = /[^ -~]/;
 
-function createSearchKey(text) {
-  return text
-    .toLowerCase()
+const searchTermsByPlayer = new WeakMap();
+
+function removeAccents(lowerCaseText) {
+  return lowerCaseText
     .normalize('NFD')
     .replace(ACCENT_PATTERN, '')
     .replace(BASE_LETTER_PATTERN, (letter) => BASE_LETTERS[letter]);
 }
 
-/** Returns the player's name without case or accents. Equal keys count as the same name. */
-export function getSearchKey(player) {
-  let searchKey = searchKeyByPlayer.get(player);
-  if (searchKey === undefined) {
-    searchKey = createSearchKey(player.name);
-    searchKeyByPlayer.set(player, searchKey);
+/** Returns `text` without case, accents, apostrophes and invisible characters. */
+export function foldText(text) {
+  const foldedText = text.toLowerCase().replace(APOSTROPHE_PATTERN, '');
+  if (!NON_ASCII_PATTERN.test(foldedText)) return foldedText;
+  return removeAccents(removeInvisibleCharacters(foldedText));
+}
+
+function createSearchTerms(name) {
+  const foldedName = foldText(name);
+  const words = foldedName.match(WORD_PATTERN)?.sort() ?? [foldedName];
+  return { text: foldedName.replace(HYPHEN_PATTERN, ''), words, key: words.join(' ') };
+}
+
+/**
+ * Returns the forms of the player's name that are compared: the folded `text` without hyphens, its
+ * `words` in code unit order, and the `key` that joins them.
+ */
+export function getSearchTerms(player) {
+  let searchTerms = searchTermsByPlayer.get(player);
+  if (searchTerms === undefined) {
+    searchTerms = createSearchTerms(player.name);
+    searchTermsByPlayer.set(player, searchTerms);
   }
-  return searchKey;
+  return searchTerms;
 }
 
-/** Returns the players whose name contains `query`, ignoring case and accents. */
+/** Returns the player's folded name with its words sorted. Equal keys count as the same name. */
+export function getSearchKey(player) {
+  return getSearchTerms(player).key;
+}
+
+/** Returns a Map from each search key to the players who have it. */
+export function groupBySearchKey(players) {
+  const playersByKey = new Map();
+  for (const player of players) {
+    const key = getSearchKey(player);
+    if (playersByKey.has(key)) playersByKey.get(key).push(player);
+    else playersByKey.set(key, [player]);
+  }
+  return playersByKey;
+}
+
+/** Returns the players whose folded name contains every word of `query`, in any order. */
 export function searchPlayers(players, query) {
-  const queryKey = createSearchKey(normalizeText(query));
-  if (queryKey === '') return players;
-  return players.filter((player) => getSearchKey(player).includes(queryKey));
+  const queryWords = foldText(normalizeText(query)).replace(HYPHEN_PATTERN, ' ').match(/\S+/g);
+  if (queryWords === null) return players;
+  return players.filter((player) => {
+    const { text } = getSearchTerms(player);
+    return queryWords.every((word) => text.includes(word));
+  });
 }
 
-/** Returns whether a player other than excludedId has `name`, ignoring case and accents. */
+/** Returns the players who have the same name as `name`. */
+export function findPlayersByName(players, name) {
+  const { key } = createSearchTerms(normalizeText(name));
+  return key === '' ? [] : players.filter((player) => getSearchKey(player) === key);
+}
+
+/** Returns whether a player other than excludedId has the same name as `name`. */
 export function isNameInUse(players, name, excludedId) {
-  const nameKey = createSearchKey(normalizeText(name));
-  return (
-    nameKey !== '' &&
-    players.some((player) => player.id !== excludedId && getSearchKey(player) === nameKey)
-  );
+  return findPlayersByName(players, name).some((player) => player.id !== excludedId);
 }
