@@ -1,11 +1,12 @@
 import { MAX_FILE_BYTE_COUNT } from '../limits.js';
 
-/** A file that is not a player list. `code` names the cause. */
+/** A file that is not a player list. `code` names the cause; for plainText, `text` is the content. */
 export class PlayerFileError extends Error {
-  constructor(code, message, options) {
+  constructor(code, message, { text, ...options } = {}) {
     super(message, options);
     this.name = 'PlayerFileError';
     this.code = code;
+    this.text = text;
   }
 }
 

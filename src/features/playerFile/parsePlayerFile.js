@@ -2,7 +2,9 @@ import * as v from 'valibot';
 import { MAX_ROSTER_SIZE } from '../limits.js';
 import { roundRating } from '../players/playerSchema.js';
 import { normalizeText } from '../text.js';
+import { decodeJson } from './decodeJson.js';
 import { coerceEntry, coerceNumber, entrySchema } from './entrySchema.js';
+import { indexByNormalizedKey, listIgnoredKeys } from './fileKeys.js';
 import { PlayerFileError, validateFileSize } from './PlayerFileError.js';
 import { PLAYER_FILE_VERSION } from './serializePlayerFile.js';
 
@@ -15,29 +17,6 @@ function isObject(value) {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-/** Returns a Map, in which keys such as __proto__ are ordinary keys. */
-function indexByLowerCaseKey(object) {
-  const valueByKey = new Map();
-  for (const key of Object.keys(object)) valueByKey.set(key.trim().toLowerCase(), object[key]);
-  return valueByKey;
-}
-
-function decodeText(bytes) {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch (cause) {
-    throw new PlayerFileError('notUtf8', 'bytes must be UTF-8 text', { cause });
-  }
-}
-
-function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch (cause) {
-    throw new PlayerFileError('notJson', `bytes must be JSON: ${cause.message}`, { cause });
-  }
-}
-
 function validateVersion(version) {
   if (version === PLAYER_FILE_VERSION) return;
   const isNumber = typeof version === 'number';
@@ -47,7 +26,7 @@ function validateVersion(version) {
 }
 
 function getEntries(json) {
-  const valueByKey = indexByLowerCaseKey(isObject(json) ? json : { players: json });
+  const valueByKey = indexByNormalizedKey(isObject(json) ? json : { players: json });
   validateVersion(coerceNumber(valueByKey.get('version') ?? PLAYER_FILE_VERSION));
 
   const entries = valueByKey.get('players');
@@ -66,7 +45,7 @@ function getEntries(json) {
 function parseEntry(entry, earlierIds) {
   if (!isObject(entry)) return { name: undefined, errorCode: 'notPlayer', invalidValue: entry };
 
-  const fields = coerceEntry(indexByLowerCaseKey(entry));
+  const fields = coerceEntry(indexByNormalizedKey(entry));
   const isDuplicate = earlierIds.has(fields.id);
   if (fields.id !== undefined) earlierIds.add(fields.id);
 
@@ -81,16 +60,17 @@ function parseEntry(entry, earlierIds) {
 }
 
 /**
- * Parses the bytes of a player file; docs/data.md lists what it accepts. Returns
- * { players, roundedRatingCount, invalidEntries: [{ index, name, errorCode, invalidValue }] }.
+ * Parses the bytes of a player file; docs/data.md lists what it accepts. Returns { players,
+ * roundedRatingCount, invalidEntries: [{ index, name, errorCode, invalidValue }], ignoredKeys }.
  * A player's id and isGoalkeeper are undefined where the file gives none.
  * Throws PlayerFileError when the file as a whole is not a player list.
  */
 export function parsePlayerFile(bytes) {
   validateFileSize(bytes.length);
-  const entries = getEntries(parseJson(decodeText(bytes)));
+  const entries = getEntries(decodeJson(bytes));
 
-  const result = { players: [], roundedRatingCount: 0, invalidEntries: [] };
+  const ignoredKeys = listIgnoredKeys(entries.filter(isObject));
+  const result = { players: [], roundedRatingCount: 0, invalidEntries: [], ignoredKeys };
   const earlierIds = new Set();
   entries.forEach((entry, index) => {
     const { player, ...problem } = parseEntry(entry, earlierIds);

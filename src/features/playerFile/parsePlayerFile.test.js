@@ -1,3 +1,4 @@
+import { MAX_TEXT_INPUT_LENGTH } from '../text.js';
 import { parsePlayerFile, PlayerFileError } from './parsePlayerFile.js';
 
 const ANA = { id: 'a', name: 'Ana', rating: 7.5, isGoalkeeper: true };
@@ -21,15 +22,44 @@ test.each([
     'another key order',
     '{"players":[{"isGoalkeeper":true,"rating":7.5,"name":"Ana","id":"a"}],"version":1}',
   ],
-  ['unknown keys', JSON.stringify({ club: 'FC', players: [{ ...ANA, shirt: 9 }] })],
+  ['keys with underscores', CLEAN_TEXT.replace('isGoalkeeper', 'is_goalkeeper')],
+  ['an unknown key beside the list', JSON.stringify({ club: 'FC', players: [ANA] })],
   ['a bare array', JSON.stringify([ANA])],
-  ['a __proto__ key', CLEAN_TEXT.replace('"id"', '"__proto__": { "rating": 1 }, "id"')],
 ])('reads %s', (_, text) => {
   expect(parsePlayerFile(encodeText(text))).toEqual({
     players: [ANA],
     roundedRatingCount: 0,
     invalidEntries: [],
+    ignoredKeys: [],
   });
+});
+
+test.each([
+  ['an unknown key', JSON.stringify([{ ...ANA, shirt: 9 }])],
+  ['a __proto__ key', CLEAN_TEXT.replace('"id"', '"__proto__": { "rating": 1 }, "id"')],
+  ['_id before id', JSON.stringify([{ _id: 'b', ...ANA }])],
+  ['_id after id', JSON.stringify([{ ...ANA, _id: 'b' }])],
+])('%s does not change an entry', (_, text) => {
+  expect(parsePlayerFile(encodeText(text)).players).toEqual([ANA]);
+});
+
+test('lists each ignored key once, as the file spells it', () => {
+  const entries = [
+    { ...ANA, Position: 'GK' },
+    { nome: 'Ben', rating: 5, Position: 'FW' },
+  ];
+
+  expect(parseJson(entries).ignoredKeys).toEqual(['Position', 'nome']);
+});
+
+test('lists at most 10 ignored keys', () => {
+  const entries = Array.from({ length: 50 }, (_, index) => ({ [`key${index}`]: 0 }));
+
+  expect(parseJson(entries).ignoredKeys).toHaveLength(10);
+});
+
+test('cuts off a long ignored key', () => {
+  expect(parseEntry({ ['k'.repeat(1000)]: 0 }).ignoredKeys).toEqual(['k'.repeat(40)]);
 });
 
 test.each([
@@ -75,6 +105,13 @@ test.each([
   });
 });
 
+test('reports an oversized name in a bounded form', () => {
+  const [{ name, errorCode }] = parseEntry({ name: '\u0301\u0323'.repeat(40_000) }).invalidEntries;
+
+  expect(errorCode).toBe('nameTooLong');
+  expect(name.length).toBeLessThanOrEqual(MAX_TEXT_INPUT_LENGTH);
+});
+
 test('skips an entry that repeats an earlier id', () => {
   expect(parseJson([ANA, { ...ANA, name: 'Ben' }]).invalidEntries).toEqual([
     { index: 1, name: 'Ben', errorCode: 'idDuplicate', invalidValue: 'a' },
@@ -101,13 +138,29 @@ test('reads a file of exactly 1,048,576 bytes', () => {
 test.each([
   ['fileTooLarge', encodeText(CLEAN_TEXT.padEnd(1_048_577))],
   ['notUtf8', Uint8Array.of(0xff, 0xfe, 0x5b, 0x00, 0x5d, 0x00)],
-  ['notJson', encodeText('hello')],
+  ['notUtf8', Buffer.from(CLEAN_TEXT, 'utf16le')],
+  ['notUtf8', Buffer.from('\ufeffЖанна', 'utf16le')],
+  ['notUtf8', Buffer.from('José;7\r\n', 'latin1')],
+  ['notText', Buffer.from('\x89PNG\r\n\x1a\n', 'latin1')],
+  ['notText', new Uint8Array(16)],
+  ['emptyFile', encodeText('')],
+  ['emptyFile', encodeText('\ufeff \r\n')],
+  ['notJson', encodeText(CLEAN_TEXT.slice(0, -5))],
+  ['notJson', encodeText(' [{"name": "Ana"},]')],
+  ['plainText', encodeText('hello')],
+  ['plainText', encodeText('[10/01/2027 18:30] Ana: 1. Ana')],
   ['noPlayerList', encodeText('{"version":1,"players":{}}')],
   ['noPlayerList', encodeText('null')],
   ['newerVersion', encodeText('{"version":2}')],
   ['unknownVersion', encodeText('{"version":"beta","players":[]}')],
   ['tooManyEntries', encodeText(JSON.stringify(new Array(20_001).fill(0)))],
-])('refuses a file with the code %s', (code, bytes) => {
+])('refuses file %# with the code %s', (code, bytes) => {
   expect(() => parsePlayerFile(bytes)).toThrow(expect.objectContaining({ code }));
   expect(() => parsePlayerFile(bytes)).toThrow(PlayerFileError);
+});
+
+test('the error for a CSV file carries its text', () => {
+  expect(() => parsePlayerFile(encodeText('\ufeffname,rating\nZoë,7'))).toThrow(
+    expect.objectContaining({ code: 'plainText', text: 'name,rating\nZoë,7' }),
+  );
 });

@@ -55,6 +55,7 @@ test('an export imports as the same players', () => {
         players,
         roundedRatingCount: 0,
         invalidEntries: [],
+        ignoredKeys: [],
       });
     }),
   );
