@@ -1,4 +1,4 @@
-import { getSearchKey, getSearchTerms, groupBySearchKey } from '../players/searchPlayers.js';
+import { getSearchTerms, groupBySearchKey } from '../players/searchPlayers.js';
 
 const isGuestWord = (word) => /^\+\d$/.test(word);
 
