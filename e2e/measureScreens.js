@@ -3,8 +3,8 @@
 import { randomInt } from 'node:crypto';
 import { getPercentile } from '../scripts/benchmark/statistics.js';
 import { serializePlayerFile } from '../src/features/playerFile/serializePlayerFile.js';
+import { createRandom } from '../src/features/random.js';
 import { createLargeRoster, createSavedSetups } from '../test/createLargeData.js';
-import { createRandom } from '../test/createRandom.js';
 import { createStopwatch, IDLE_DELAY_MS } from './support/createStopwatch.js';
 import { startPreview } from './support/startPreview.js';
 

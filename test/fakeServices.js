@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { createRandom } from './createRandom.js';
+import { createRandom } from '../src/features/random.js';
 
 /**
  * Returns an in-memory storage. A string in initialValues is stored as it is, and any other value

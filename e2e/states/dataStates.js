@@ -1,5 +1,5 @@
+import { createRandom } from '../../src/features/random.js';
 import { createLargeRoster, createSavedSetups } from '../../test/createLargeData.js';
-import { createRandom } from '../../test/createRandom.js';
 import {
   createReadFailure,
   failSharing,

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { createRandom } from '../../src/features/random.js';
 import { TEAM_COLORS } from '../../src/features/setups/teamStyle.js';
 import { createLargeRoster } from '../../test/createLargeData.js';
 import { createPlayer } from '../../test/createPlayers.js';
-import { createRandom } from '../../test/createRandom.js';
 import { createGeneratedSetup } from '../../test/createSetups.js';
 
 export const SAMPLE_FILE_TEXT = readFileSync(

@@ -1,9 +1,9 @@
 import { createLargeRoster, createSavedSetups } from '../../test/createLargeData.js';
 import { createPlayer, createPlayers } from '../../test/createPlayers.js';
-import { createRandom } from '../../test/createRandom.js';
 import { createFakeStorage } from '../../test/fakeServices.js';
 import { installFakeClock } from '../../test/installFakeClock.js';
 import { loadStore } from '../../test/loadStore.js';
+import { createRandom } from '../features/random.js';
 
 const players = createPlayers([8, 7, 6, 5]);
 const listStoredIds = (storage) =>

@@ -1,55 +1,61 @@
+// Generation counts in integers, so that gaps compare exactly. A halfPointRating is a rating times
+// 2. A scaled gap is a gap in half points between teams adjusted to referenceSize players.
 import { MAX_RANDOMNESS, RATING_STEP } from '../limits.js';
-import { calculateGap, sumRatings } from './strength.js';
+import { calculateGap } from './strength.js';
 import { calculateSizeRule } from './teamSizes.js';
 
 const MAX_NOISE_IN_POINTS = 3;
 const ROUNDING_EPSILON = 1e-9;
 
 /** Orders by rating, then by id, so that neither input order nor locale affects a result. */
-export function compareStrongestFirst(first, second) {
-  return second.rating - first.rating || (first.id < second.id ? -1 : 1);
+function compareStrongestFirst(first, second) {
+  return second.halfPointRating - first.halfPointRating || (first.id < second.id ? -1 : 1);
 }
 
-/** Teams of one size whose total does not divide evenly are at least one half point apart. */
-function calculateGapLowerBound(players, teamCount, { baseSize, largerTeamCount }) {
-  return largerTeamCount === 0 && sumRatings(players) % teamCount !== 0 ? baseSize : 0;
+export function sumHalfPoints(players) {
+  let total = 0;
+  for (let index = 0; index < players.length; index += 1) total += players[index].halfPointRating;
+  return total;
 }
 
-/**
- * Converts validated arguments to the form that every generation step works on. Ratings are in
- * half points and referenceSize is a multiple of every team size, so totals, adjusted strengths
- * and gaps are integers and compare exactly.
- */
-export function createProblem({ players, teamCount, randomness, lockedTeamIndexByPlayerId }) {
+export function calculateScaledGap(teams, { referenceSize }) {
+  const sizes = teams.map((team) => team.length);
+  return calculateGap(teams.map(sumHalfPoints), sizes, referenceSize);
+}
+
+/** Converts validated arguments to the form that every generation step works on. */
+export function createProblem({ players, teamCount, randomness, maxNodeCount, ...rest }) {
+  const locks = rest.lockedTeamIndexByPlayerId;
   const sizeRule = calculateSizeRule(players.length, teamCount);
-  const largestSize = Math.ceil(players.length / teamCount);
-  const maxNoise = (randomness * MAX_NOISE_IN_POINTS) / (MAX_RANDOMNESS * RATING_STEP);
-  const halfPointPlayers = players
+  const halfPointNoise = (randomness * MAX_NOISE_IN_POINTS) / (MAX_RANDOMNESS * RATING_STEP);
+  const sortedPlayers = players
     .map(({ id, rating, isGoalkeeper }) => ({
       id,
-      rating: rating / RATING_STEP,
+      halfPointRating: rating / RATING_STEP,
       isGoalkeeper,
-      lockedTeamIndex: Object.hasOwn(lockedTeamIndexByPlayerId, id)
-        ? lockedTeamIndexByPlayerId[id]
-        : null,
+      isLocked: Object.hasOwn(locks, id),
     }))
     .sort(compareStrongestFirst);
 
+  // referenceSize is a multiple of both team sizes, and scales a gap of one half point to baseSize.
+  const referenceSize = sizeRule.baseSize * Math.ceil(players.length / teamCount);
+  const scaledHalfPoint = sizeRule.baseSize;
+  // Teams of one size whose total does not divide evenly are at least one half point apart.
+  const hasRemainder = sizeRule.largerTeamCount === 0 && sumHalfPoints(sortedPlayers) % teamCount;
+
   return {
-    players: halfPointPlayers,
+    players: sortedPlayers,
+    lockedTeams: Array.from({ length: teamCount }, (_, teamIndex) =>
+      sortedPlayers.filter(({ id, isLocked }) => isLocked && locks[id] === teamIndex),
+    ),
     teamCount,
     sizeRule,
-    // With this referenceSize, a gap of one half point has the value baseSize.
-    referenceSize: sizeRule.baseSize * largestSize,
-    gapLowerBound: calculateGapLowerBound(halfPointPlayers, teamCount, sizeRule),
+    referenceSize,
+    maxNodeCount,
+    halfPointNoise,
     isGapLimited: randomness < MAX_RANDOMNESS,
-    maxNoise,
-    gapTolerance: Math.floor(maxNoise * sizeRule.baseSize + ROUNDING_EPSILON),
+    scaledHalfPoint,
+    scaledGapLowerBound: hasRemainder ? scaledHalfPoint : 0,
+    scaledGapTolerance: Math.floor(halfPointNoise * scaledHalfPoint + ROUNDING_EPSILON),
   };
-}
-
-/** Returns the integer gap of `teams`, an array of player arrays. */
-export function calculateSplitGap(teams, problem) {
-  const sizes = teams.map((players) => players.length);
-  return calculateGap(teams.map(sumRatings), sizes, problem.referenceSize);
 }

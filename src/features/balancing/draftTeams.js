@@ -1,85 +1,67 @@
-import { sumRatings } from './strength.js';
+import { sumHalfPoints } from './createProblem.js';
+import { calculateCapacity } from './teamSizes.js';
 
-function hasGoalkeeper(players) {
-  return players.some((player) => player.isGoalkeeper);
+export const hasGoalkeeper = (team) => team.some((player) => player.isGoalkeeper);
+
+function listTeamsWithCapacity(teams, sizeRule) {
+  const capacity = calculateCapacity(teams, sizeRule);
+  return teams.filter((team) => team.length < capacity);
 }
 
-/** Returns the team with the lowest total among `candidates` that have room, if any has. */
-function findWeakestTeamWithRoom(candidates, teams, { baseSize, largerTeamCount }) {
-  const canGrowPastBase = teams.filter((team) => team.length > baseSize).length < largerTeamCount;
-  const capacity = canGrowPastBase ? baseSize + 1 : baseSize;
-
-  let weakestTeam;
-  let lowestTotal = Infinity;
-  for (const team of candidates) {
-    const total = team.length < capacity ? sumRatings(team) : Infinity;
-    if (total < lowestTotal) {
-      weakestTeam = team;
-      lowestTotal = total;
-    }
-  }
-  return weakestTeam;
+function findWeakestTeam(teams) {
+  const totals = teams.map(sumHalfPoints);
+  return teams[totals.indexOf(Math.min(...totals))];
 }
 
-/** Step 1: returns one array per team, holding the players who are locked to it. */
-function placeLockedPlayers({ players, teamCount }) {
-  return Array.from({ length: teamCount }, (_, teamIndex) =>
-    players.filter((player) => player.lockedTeamIndex === teamIndex),
-  );
+/** Step 1: returns one new array per team, holding the players who are locked to it. */
+export function assignLockedPlayers({ lockedTeams }) {
+  return lockedTeams.map((lockedPlayers) => [...lockedPlayers]);
 }
 
-/**
- * Step 2: adds the strongest goalkeeper to the weakest team that has none, until the goalkeepers
- * or the slots run out. Returns the goalkeepers that it added.
- */
-function distributeGoalkeepers(teams, unlockedPlayers, sizeRule) {
+/** Step 2: adds `goalkeepers` to teams that have none, while any exists. Returns those it added. */
+export function assignGoalkeepers(teams, goalkeepers, sizeRule, chooseTeam) {
   const slotGoalkeepers = [];
-  for (const goalkeeper of unlockedPlayers.filter((player) => player.isGoalkeeper)) {
-    const candidates = teams.filter((team) => !hasGoalkeeper(team));
-    const team = findWeakestTeamWithRoom(candidates, teams, sizeRule);
-    if (!team) break;
-    team.push(goalkeeper);
+  for (const goalkeeper of goalkeepers) {
+    const openTeams = listTeamsWithCapacity(teams, sizeRule).filter((team) => !hasGoalkeeper(team));
+    if (openTeams.length === 0) break;
+    chooseTeam(openTeams).push(goalkeeper);
     slotGoalkeepers.push(goalkeeper);
   }
   return slotGoalkeepers;
 }
 
-/** Step 3: returns `players` by descending rating + uniform(-maxNoise, maxNoise). */
-function sortByNoisyRating(players, maxNoise, getRandomNumber) {
-  if (maxNoise === 0) return players;
+/** Step 3: returns `players` by descending halfPointRating + uniform(-noise, noise). */
+export function sortByNoisyRating(players, noise, getRandomNumber) {
+  if (noise === 0) return players;
   return players
     .map((player) => ({
       player,
-      noisyRating: player.rating + (getRandomNumber() * 2 - 1) * maxNoise,
+      key: player.halfPointRating + (getRandomNumber() * 2 - 1) * noise,
     }))
-    .sort((first, second) => second.noisyRating - first.noisyRating)
+    .sort((first, second) => second.key - first.key)
     .map(({ player }) => player);
 }
 
-/** Step 4: adds each player in turn to the weakest team that has room. */
-function distributeFieldPlayers(teams, fieldPlayers, sizeRule) {
-  for (const player of fieldPlayers) findWeakestTeamWithRoom(teams, teams, sizeRule).push(player);
-}
-
 /**
- * Runs steps 1 to 4. Returns the split and the roles that later steps keep:
- * - lockedTeams: the locked players of each team
- * - slotGoalkeepers: the unlocked goalkeepers who each fill one team's slot, strongest first
- * - fieldPlayers: all other unlocked players, highest noisy rating first
+ * Runs steps 1 to 4. Returns `teams` and the roles of the unlocked players, which later steps keep:
+ * - slotGoalkeepers: those who each fill one team's goalkeeper slot, strongest first
+ * - fieldPlayers: all others, highest noisy rating first
  */
 export function draftTeams(problem, getRandomNumber) {
-  const { players, sizeRule, maxNoise } = problem;
-  const unlockedPlayers = players.filter((player) => player.lockedTeamIndex === null);
+  const { sizeRule, halfPointNoise } = problem;
+  const players = problem.players.filter((player) => !player.isLocked);
+  const goalkeepers = players.filter((player) => player.isGoalkeeper);
 
-  const lockedTeams = placeLockedPlayers(problem);
-  const teams = lockedTeams.map((lockedPlayers) => [...lockedPlayers]);
-  const slotGoalkeepers = distributeGoalkeepers(teams, unlockedPlayers, sizeRule);
+  const teams = assignLockedPlayers(problem);
+  const slotGoalkeepers = assignGoalkeepers(teams, goalkeepers, sizeRule, findWeakestTeam);
   const fieldPlayers = sortByNoisyRating(
-    unlockedPlayers.filter((player) => !slotGoalkeepers.includes(player)),
-    maxNoise,
+    players.filter((player) => !slotGoalkeepers.includes(player)),
+    halfPointNoise,
     getRandomNumber,
   );
-  distributeFieldPlayers(teams, fieldPlayers, sizeRule);
-
-  return { teams, lockedTeams, slotGoalkeepers, fieldPlayers };
+  // Step 4.
+  for (const player of fieldPlayers) {
+    findWeakestTeam(listTeamsWithCapacity(teams, sizeRule)).push(player);
+  }
+  return { teams, slotGoalkeepers, fieldPlayers };
 }

@@ -1,58 +1,68 @@
-import { calculateGap, sumRatings } from './strength.js';
+import { sumHalfPoints } from './createProblem.js';
+import { orderGoalkeepers } from './orderGoalkeepers.js';
+import { calculateGap } from './strength.js';
 
 const MAX_PASS_COUNT = 200;
 
+/** Step 5's criterion for a swap that moves `amount` half points between two team indexes. */
+export function reducesGap({ totals, sizes, referenceSize, scaledGap }, from, to, amount) {
+  const swappedTotals = totals.slice();
+  swappedTotals[from] -= amount;
+  swappedTotals[to] += amount;
+  return calculateGap(swappedTotals, sizes, referenceSize) < scaledGap;
+}
+
+/** Whether the sum of total² / size falls. It covers all teams, so it has fewer local minima. */
+export function reducesVariance({ totals, sizes }, from, to, amount) {
+  const gain = (2 * totals[to] + amount) * sizes[from];
+  const loss = (2 * totals[from] - amount) * sizes[to];
+  return amount * (gain - loss) < 0;
+}
+
 /**
- * Step 5: swaps unlocked players of the same role whenever that reduces the gap, until a pass
- * keeps no swap. Returns the draft with the improved teams.
+ * Returns initialTeams after every swap within one array of `roles` for which isImprovement holds,
+ * down to targetScaledGap. roles[0] is the slot goalkeepers, whom it orders at the end.
  */
-export function improveBySwapping(draft, { referenceSize, gapLowerBound }) {
-  const teams = draft.teams.map((players) => [...players]);
-  const totals = teams.map(sumRatings);
-  const sizes = teams.map((players) => players.length);
-  let gap = calculateGap(totals, sizes, referenceSize);
+export function improveBySwapping(problem, initialTeams, roles, isImprovement, targetScaledGap) {
+  const teams = initialTeams.map((team) => [...team]);
+  const totals = teams.map(sumHalfPoints);
+  const sizes = teams.map((team) => team.length);
+  const state = { totals, sizes, referenceSize: problem.referenceSize };
+  const updateGap = () => (state.scaledGap = calculateGap(totals, sizes, state.referenceSize));
 
-  const listPositions = (players) =>
-    players.map((player) => {
-      const teamIndex = teams.findIndex((team) => team.includes(player));
-      return { team: teams[teamIndex], teamIndex, playerIndex: teams[teamIndex].indexOf(player) };
-    });
-
-  function swapIfBetter(first, second) {
-    const firstPlayer = first.team[first.playerIndex];
-    const secondPlayer = second.team[second.playerIndex];
-    const ratingDifference = secondPlayer.rating - firstPlayer.rating;
-    if (ratingDifference === 0) return;
-
-    totals[first.teamIndex] += ratingDifference;
-    totals[second.teamIndex] -= ratingDifference;
-    const trialGap = calculateGap(totals, sizes, referenceSize);
-    if (trialGap < gap) {
-      gap = trialGap;
-      first.team[first.playerIndex] = secondPlayer;
-      second.team[second.playerIndex] = firstPlayer;
-    } else {
-      totals[first.teamIndex] -= ratingDifference;
-      totals[second.teamIndex] += ratingDifference;
-    }
+  function swapMembers(first, second, amount) {
+    const [from, to] = [first.teamIndex, second.teamIndex];
+    teams[from][teams[from].indexOf(first.player)] = second.player;
+    teams[to][teams[to].indexOf(second.player)] = first.player;
+    [first.teamIndex, second.teamIndex] = [to, from];
+    totals[from] -= amount;
+    totals[to] += amount;
+    updateGap();
   }
 
-  function runSwapPass(positions) {
-    for (let firstIndex = 0; firstIndex < positions.length; firstIndex += 1) {
-      if (gap === gapLowerBound) return;
-      const first = positions[firstIndex];
-      for (let secondIndex = firstIndex + 1; secondIndex < positions.length; secondIndex += 1) {
-        const second = positions[secondIndex];
-        if (first.team !== second.team) swapIfBetter(first, second);
+  /** Tries every pair of `members` once, and returns whether it swapped any. */
+  function runSwapPass(members) {
+    let hasSwapped = false;
+    for (let index = 0; index < members.length && state.scaledGap > targetScaledGap; index += 1) {
+      const first = members[index];
+      for (let otherIndex = index + 1; otherIndex < members.length; otherIndex += 1) {
+        const second = members[otherIndex];
+        const amount = first.player.halfPointRating - second.player.halfPointRating;
+        if (amount === 0 || first.teamIndex === second.teamIndex) continue;
+        if (!isImprovement(state, first.teamIndex, second.teamIndex, amount)) continue;
+        swapMembers(first, second, amount);
+        hasSwapped = true;
       }
     }
+    return hasSwapped;
   }
 
-  const positionsByRole = [draft.slotGoalkeepers, draft.fieldPlayers].map(listPositions);
+  const findTeamIndex = (player) => teams.findIndex((team) => team.includes(player));
+  const createMember = (player) => ({ player, teamIndex: findTeamIndex(player) });
+  const membersByRole = roles.map((players) => players.map(createMember));
+  updateGap();
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex += 1) {
-    const previousGap = gap;
-    positionsByRole.forEach(runSwapPass);
-    if (gap === previousGap) break;
+    if (!membersByRole.map(runSwapPass).includes(true)) break;
   }
-  return { ...draft, teams };
+  return orderGoalkeepers(teams, roles[0]);
 }

@@ -1,5 +1,5 @@
-const BALANCED_GAP_PERCENT = 5;
-const CLOSE_GAP_PERCENT = 10;
+export const BALANCED_GAP_PERCENT = 5;
+export const CLOSE_GAP_PERCENT = 10;
 
 // Absorbs floating-point error, so that a gap of exactly 5% is not classified as above 5%.
 const PERCENT_EPSILON = 1e-9;
@@ -47,10 +47,11 @@ export function calculateBalance(teams) {
 
   return {
     totals,
+    sizes,
     adjustedStrengths,
     gap,
     gapPercent,
     label: classifyGap(gapPercent),
-    hasUnequalSizes: sizes.some((size) => size !== largestSize),
+    sizeSpread: largestSize - Math.min(...sizes),
   };
 }

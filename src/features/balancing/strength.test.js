@@ -13,7 +13,7 @@ test('scales a smaller team to the size of the largest', () => {
     totals: [18, 14],
     adjustedStrengths: [18, 21],
     gap: 3,
-    hasUnequalSizes: true,
+    sizeSpread: 1,
   });
 });
 

@@ -6,6 +6,12 @@ export function calculateSizeRule(playerCount, teamCount) {
   };
 }
 
+/** Returns the size up to which any of `teams` can grow next under sizeRule. */
+export function calculateCapacity(teams, { baseSize, largerTeamCount }) {
+  const fullTeamCount = teams.filter((team) => team.length > baseSize).length;
+  return fullTeamCount < largerTeamCount ? baseSize + 1 : baseSize;
+}
+
 /**
  * Returns the index of the first team whose entry in playerCounts cannot be part of any split
  * that follows sizeRule, or -1 when all entries fit together.
@@ -18,16 +24,4 @@ export function findOverfullTeamIndex(playerCounts, { baseSize, largerTeamCount 
     if (excessCount > 1 || remainingLargerCount < 0) return teamIndex;
   }
   return -1;
-}
-
-/** Returns every array of team sizes that follows sizeRule. */
-export function listSizeLayouts(teamCount, { baseSize, largerTeamCount }) {
-  if (largerTeamCount < 0 || largerTeamCount > teamCount) return [];
-  if (teamCount === 0) return [[]];
-
-  const listLayoutsStartingWith = (extraCount) =>
-    listSizeLayouts(teamCount - 1, { baseSize, largerTeamCount: largerTeamCount - extraCount }).map(
-      (sizes) => [baseSize + extraCount, ...sizes],
-    );
-  return [...listLayoutsStartingWith(1), ...listLayoutsStartingWith(0)];
 }

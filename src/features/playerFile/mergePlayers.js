@@ -1,5 +1,5 @@
 import { getSearchKey, groupBySearchKey } from '../players/searchPlayers.js';
-import { applyFields, upsertPlayers } from './upsertPlayers.js';
+import { applyFields, upsertPlayers } from '../players/upsertPlayers.js';
 
 /**
  * Returns { imported, previous } for each imported player. `previous` is the roster player with

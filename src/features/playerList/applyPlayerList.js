@@ -1,4 +1,4 @@
-import { upsertPlayers } from '../playerFile/upsertPlayers.js';
+import { upsertPlayers } from '../players/upsertPlayers.js';
 
 /**
  * Returns `roster`, sorted by name, with exactly the included rows available. A row with a playerId

@@ -36,5 +36,5 @@ export function createSetup({ players, previousTeams = [], getRandomNumber, ...f
 
 /** Regenerates the teams from the setup's snapshots, keeping its locks. */
 export function shuffleSetup(setup, getRandomNumber) {
-  return assignGeneratedTeams(setup, { currentTeamPlayerIds: getSplit(setup), getRandomNumber });
+  return assignGeneratedTeams(setup, { recentSplits: [getSplit(setup)], getRandomNumber });
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { haveSameTeammates } from '../../features/balancing/teammates.js';
+import { isSameSplit } from '../../features/balancing/splits.js';
 import { getAvailablePlayers } from '../../features/players/roster.js';
 import { createSetup, shuffleSetup } from '../../features/setups/createSetup.js';
 import { getSplit, setupTitleSchema } from '../../features/setups/setup.js';
@@ -47,7 +47,7 @@ export function createSetupActions(context, completeDeletion) {
     shuffleCurrentSetup() {
       const { currentSetup } = getState();
       const setup = shuffleSetup(currentSetup, getRandomNumber);
-      const isChanged = !haveSameTeammates(getSplit(setup), getSplit(currentSetup));
+      const isChanged = !isSameSplit(getSplit(setup), getSplit(currentSetup));
       if (isChanged) {
         replaceCurrentSetup(setup);
       } else if (setup.isMinimumGap) {

@@ -1,99 +1,86 @@
+import { assignLockedPlayers, hasGoalkeeper } from '../draftTeams.js';
+import { GOALKEEPER_FLAG } from './listPlayerGroups.js';
 import { isSumReachable } from './reachableSums.js';
 
-// Bit flags for groups of which a team takes at most one player.
-const GOALKEEPER_GROUP = 1;
-const SEPARATED_GROUP = 2;
-
-/** Returns false when the players of one table row certainly cannot fill all `vacancies`. */
-function areVacanciesReachable(row, vacancies) {
-  for (let index = 0; index < vacancies.length; index += 1) {
-    if (!isSumReachable(row, vacancies[index].count, vacancies[index].sum)) return false;
-  }
-  // Two teams together must be reachable too. With 3 teams, a pair is the complement of the third
-  // team; with 4, every pair includes the first team or is the complement of one that does.
-  if (vacancies.length < 4) return true;
-  const first = vacancies[0];
-  for (let index = 1; index < vacancies.length; index += 1) {
-    const other = vacancies[index];
-    if (!isSumReachable(row, first.count + other.count, first.sum + other.sum)) return false;
-  }
-  return true;
+/** Returns a key that is equal for states that differ only in the order of the teams. */
+function createStateKey(remainingTargets) {
+  return remainingTargets
+    .map(({ count, sum, flags }) => String.fromCharCode(count, sum, flags))
+    .sort()
+    .join('');
 }
 
-/** Returns a key that is equal for states that differ only in the order of the teams. */
-function createStateKey(vacancies) {
-  return vacancies
-    .map(({ count, sum, groups }) => `${count} ${sum} ${groups}`)
-    .sort()
-    .join();
+function buildTeams(problem, groups, takenCounts) {
+  const teams = assignLockedPlayers(problem);
+  groups.forEach((group, groupIndex) => {
+    const players = [...group.players];
+    teams.forEach((team, index) => team.push(...players.splice(0, takenCounts[groupIndex][index])));
+  });
+  return teams;
 }
 
 /**
- * Returns assignPlayers(target, maxNodeCount): a depth-first search for a split that fills the
- * target's vacancies exactly and for which acceptSplit returns a result. It returns that result or
- * null as `teams`, the nodes that it visited, and whether maxNodeCount cut it short.
+ * Returns assignPlayers(targets), a depth-first search for the splits that meet `targets` exactly.
+ * It passes each to onSplit, which returns true to stop. assignPlayers returns whether it stopped,
+ * for that reason or because its calls together have visited maxNodeCount nodes.
  */
-export function createAssigner(space, separatedPlayers, acceptSplit) {
-  const { players, teamOrders, sumTable, lockedTeams, slotGoalkeepers } = space;
-  const groupByPlayerIndex = players.map((player) => {
-    if (slotGoalkeepers.includes(player)) return GOALKEEPER_GROUP;
-    return separatedPlayers.includes(player) ? SEPARATED_GROUP : 0;
-  });
-  const teams = lockedTeams.map((lockedPlayers) => [...lockedPlayers]);
+export function createAssigner({ problem, groups, sumTable }, maxNodeCount, onSplit) {
+  const { teamCount, lockedTeams } = problem;
+  const takenCounts = groups.map(() => []); // by group, then by team
   const infeasibleStateKeys = new Set();
-  let completeSplitCount = 0;
-  let remainingNodeCount = 0;
+  let remainingTargets;
+  let splitCount = 0;
+  let nodeCount = 0;
 
-  function assignFrom(playerIndex, vacancies) {
-    if (!areVacanciesReachable(sumTable[playerIndex], vacancies)) return null;
-    if (playerIndex === players.length) {
-      completeSplitCount += 1;
-      return acceptSplit(teams);
+  function assignGroups(groupIndex) {
+    if (groupIndex === groups.length) {
+      splitCount += 1;
+      return onSplit(buildTeams(problem, groups, takenCounts));
     }
-    const stateKey = createStateKey(vacancies);
-    if (infeasibleStateKeys.has(stateKey)) return null;
-    remainingNodeCount -= 1;
-    if (remainingNodeCount < 0) return null;
+    const stateKey = createStateKey(remainingTargets);
+    if (infeasibleStateKeys.has(stateKey)) return false;
 
-    const player = players[playerIndex];
-    const group = groupByPlayerIndex[playerIndex];
-    const previousSplitCount = completeSplitCount;
-    for (const teamIndex of teamOrders[playerIndex]) {
-      const vacancy = vacancies[teamIndex];
-      if (vacancy.count === 0 || vacancy.groups & group) continue;
-
-      vacancies[teamIndex] = {
-        count: vacancy.count - 1,
-        sum: vacancy.sum - player.rating,
-        groups: vacancy.groups | group,
-      };
-      teams[teamIndex].push(player);
-      const result = assignFrom(playerIndex + 1, vacancies);
-      teams[teamIndex].pop();
-      vacancies[teamIndex] = vacancy;
-      if (result || remainingNodeCount < 0) return result;
-    }
-
-    // A state whose splits were only rejected by acceptSplit is feasible by another path.
-    if (completeSplitCount === previousSplitCount) infeasibleStateKeys.add(stateKey);
-    return null;
+    const previousSplitCount = splitCount;
+    if (divideGroup(groupIndex, 0, groups[groupIndex].players.length)) return true;
+    if (splitCount === previousSplitCount) infeasibleStateKeys.add(stateKey);
+    return false;
   }
 
-  const lockedGroups = lockedTeams.map((lockedPlayers) =>
-    lockedPlayers.some((player) => player.isGoalkeeper) ? GOALKEEPER_GROUP : 0,
-  );
-  return function assignPlayers(target, maxNodeCount) {
-    const vacancies = target.vacancies.map(({ count, sum }, teamIndex) => ({
+  /** Tries each division of a group's last playerCount players among the teams from teamIndex on. */
+  function divideGroup(groupIndex, teamIndex, playerCount) {
+    if (teamIndex === teamCount) return assignGroups(groupIndex + 1);
+    nodeCount += 1;
+    if (nodeCount > maxNodeCount) return true;
+
+    const { halfPointRating, flag, draftedCounts } = groups[groupIndex];
+    const target = remainingTargets[teamIndex];
+    const roleLimit = flag ? Number(!(target.flags & flag)) : Infinity;
+    const maxCount = Math.min(playerCount, target.count, roleLimit);
+    const minCount = teamIndex === teamCount - 1 ? playerCount : 0;
+
+    for (let offset = 0; offset <= maxCount - minCount; offset += 1) {
+      // Trying the drafted count first keeps the result close to the draft.
+      const takenCount =
+        minCount + ((draftedCounts[teamIndex] + offset) % (maxCount - minCount + 1));
+      const count = target.count - takenCount;
+      const sum = target.sum - takenCount * halfPointRating;
+      if (!isSumReachable(sumTable[groupIndex + 1], count, sum)) continue;
+
+      takenCounts[groupIndex][teamIndex] = takenCount;
+      remainingTargets[teamIndex] = { count, sum, flags: target.flags | (takenCount && flag) };
+      const isStopped = divideGroup(groupIndex, teamIndex + 1, playerCount - takenCount);
+      remainingTargets[teamIndex] = target;
+      if (isStopped) return true;
+    }
+    return false;
+  }
+
+  return function assignPlayers(targets) {
+    remainingTargets = targets.map(({ count, sum }, teamIndex) => ({
       count,
       sum,
-      groups: lockedGroups[teamIndex],
+      flags: hasGoalkeeper(lockedTeams[teamIndex]) ? GOALKEEPER_FLAG : 0,
     }));
-    remainingNodeCount = maxNodeCount;
-    const result = assignFrom(0, vacancies);
-    return {
-      teams: result,
-      nodeCount: maxNodeCount - remainingNodeCount,
-      isAborted: remainingNodeCount < 0,
-    };
+    return assignGroups(0);
   };
 }

@@ -1,19 +1,16 @@
 /**
- * Returns a subset-sum table. table[playerIndex][count] is a bit set in which bit `sum` is 1 when
- * some `count` players from playerIndex onward have ratings that add up to `sum`.
+ * Returns a subset-sum table. table[groupIndex][count] is a bit set in which bit `sum` is 1 when
+ * some `count` players of the groups from groupIndex onward have `sum` half points together.
  */
-export function createSumTable(players, maxCount) {
-  const table = new Array(players.length + 1);
-  table[players.length] = [1n];
-
-  for (let playerIndex = players.length - 1; playerIndex >= 0; playerIndex -= 1) {
-    const rating = BigInt(players[playerIndex].rating);
-    const nextRow = table[playerIndex + 1];
-    const row = [1n];
-    for (let count = 1; count <= Math.min(nextRow.length, maxCount); count += 1) {
-      row.push((nextRow[count] ?? 0n) | (nextRow[count - 1] << rating));
+export function createSumTable(groups, maxCount) {
+  const row = [1n, ...new Array(maxCount).fill(0n)];
+  const table = [[...row]];
+  for (const { players, halfPointRating } of [...groups].reverse()) {
+    const shift = BigInt(halfPointRating);
+    for (let index = 0; index < players.length; index += 1) {
+      for (let count = maxCount; count > 0; count -= 1) row[count] |= row[count - 1] << shift;
     }
-    table[playerIndex] = row;
+    table.unshift([...row]);
   }
   return table;
 }

@@ -62,7 +62,7 @@ export function BalanceCard({ balance, lineups, proofText }) {
       </Row>
       <StrengthBar lineups={lineups} />
       {proofText && <Remark icon={BadgeCheckIcon} color={colors.success} text={proofText} />}
-      {balance.hasUnequalSizes && (
+      {balance.sizeSpread > 0 && (
         <Remark icon={InfoIcon} color={colors.accent} text="Adjusted for team size" />
       )}
     </Card>

@@ -1,6 +1,6 @@
-import { NEW_PLAYER_FIELDS } from '../players/playerSchema.js';
-import { validateRosterSize } from '../players/roster.js';
-import { sortByName } from '../players/sortPlayers.js';
+import { NEW_PLAYER_FIELDS } from './playerSchema.js';
+import { validateRosterSize } from './roster.js';
+import { sortByName } from './sortPlayers.js';
 
 const FIELD_NAMES = Object.keys(NEW_PLAYER_FIELDS);
 
