@@ -4,6 +4,9 @@ const APPLICATION_ID = 'com.levelkick.app';
 // A development build loads its JavaScript from Metro, so it alone keeps the network permission.
 const isDevelopmentBuild = process.env.LEVELKICK_DEVELOPMENT_BUILD === '1';
 
+// `eas init` prints this id, but cannot write it into a JavaScript config. Put it here.
+const EAS_PROJECT_ID = undefined;
+
 const UNUSED_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -25,13 +28,14 @@ const ACCESSED_API_REASONS = {
 export default {
   name: 'Levelkick',
   slug: 'levelkick',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/icon.png',
   experiments: { reactCompiler: true },
+  extra: { eas: { projectId: EAS_PROJECT_ID } },
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -62,6 +66,10 @@ export default {
     },
   },
   plugins: [
+    // An app that Xcode 27 builds without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // Android picks the bar's style before userInterfaceStyle applies. 'light' is the buttons' color.
+    ['expo-navigation-bar', { style: 'light', enforceContrast: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BACKGROUND_COLOR },

@@ -1,5 +1,5 @@
 // A stand-in for expo-file-system's File, Directory and Paths that keeps their documented failures:
-// only file URIs are accepted, create and copy need `overwrite`, and delete throws on a missing file.
+// only file and content URIs are accepted, create needs `overwrite`, and delete throws on a missing file.
 
 export const contentByUri = new Map();
 export const readUris = [];
@@ -9,7 +9,8 @@ export const Paths = { cache: { uri: 'file:///cache' } };
 
 function joinUri(parts) {
   const uri = parts.map((part) => part.uri ?? part).join('/');
-  if (!uri.startsWith('file:///')) throw new Error(`uri must be a file URI, received ${uri}`);
+  if (!/^(file:\/\/\/|content:\/\/)/.test(uri))
+    throw new Error(`uri must be a file or content URI, received ${uri}`);
   return uri;
 }
 
@@ -34,19 +35,13 @@ export class File {
     contentByUri.set(this.uri, '');
   }
 
-  write(content) {
-    contentByUri.set(this.uri, content);
+  write(content, { encoding } = {}) {
+    contentByUri.set(this.uri, encoding === 'base64' ? atob(content) : content);
   }
 
   async bytes() {
     readUris.push(this.uri);
     return contentByUri.get(this.uri);
-  }
-
-  async copy(destination, options) {
-    const content = await this.bytes();
-    destination.create(options);
-    destination.write(content);
   }
 
   delete() {

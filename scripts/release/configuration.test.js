@@ -66,3 +66,14 @@ test('iOS asks only to add an image to Photos', () => {
   const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(usageKeys, ['NSPhotoLibraryAddUsageDescription']);
 });
+
+test('iOS adopts the scene life cycle', () => {
+  assert.ok(infoPlist.UIApplicationSceneManifest.UISceneConfigurations);
+});
+
+test('the Android navigation bar is dark', () => {
+  const { style } = config._internal.modResults.android.styles.resources;
+  const theme = style.find(({ $ }) => $.name === 'AppTheme');
+  const item = theme.item.find(({ $ }) => $.name === 'android:windowLightNavigationBar');
+  assert.equal(item._, 'false');
+});

@@ -5,6 +5,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { hide } from 'expo-splash-screen';
 import { Platform } from 'react-native';
 import { captureView } from './captureView.js';
+import { logError } from './logError.js';
 import { pickFile } from './pickFile.js';
 import { saveToDirectory } from './saveToDirectory.js';
 import { deleteSharedFiles, writeSharedFile } from './sharedFiles.js';
@@ -12,7 +13,7 @@ import { shareFile } from './shareFile.js';
 
 function playHaptic() {
   // A device without a vibration motor rejects; the action that asked for the haptic stands.
-  impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
+  impactAsync(ImpactFeedbackStyle.Light).catch((error) => logError('playHaptic', error));
 }
 
 export const deviceServices = {
@@ -20,6 +21,7 @@ export const deviceServices = {
   storage: AsyncStorage,
   createId: randomUUID,
   getRandomNumber: Math.random,
+  logError,
   playHaptic,
   hideSplashScreen: hide,
   captureView,

@@ -2,18 +2,13 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
 
-/** Returns a File in the cache directory that holds the files made for the share sheet. */
-export function prepareSharedFile(fileName) {
+/** Writes a file for the share sheet into the cache, and resolves to its URI. */
+export async function writeSharedFile(fileName, content, encoding = 'utf8') {
   const directory = getSharedDirectory();
   directory.create({ idempotent: true });
-  return new File(directory, fileName);
-}
-
-/** Resolves to the file's URI. */
-export async function writeSharedFile(fileName, text) {
-  const file = prepareSharedFile(fileName);
+  const file = new File(directory, fileName);
   file.create({ overwrite: true });
-  file.write(text);
+  file.write(content, { encoding });
   return file.uri;
 }
 
