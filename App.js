@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ErrorBoundary } from './src/components/ErrorBoundary.js';
+import { createTapGuard, TapGuardContext } from './src/components/tapGuard.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { CrashScreen } from './src/screens/fallback/CrashScreen.js';
 import { UpdateRequiredScreen } from './src/screens/fallback/UpdateRequiredScreen.js';
@@ -35,6 +36,7 @@ function useAppStore(services) {
 
 export default function App({ services }) {
   const store = useAppStore(services);
+  const [tapGuard] = useState(createTapGuard);
   const loadStatus = useStore(store, (state) => state.loadStatus);
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   // After a font error the app is still usable in the system font.
@@ -42,10 +44,11 @@ export default function App({ services }) {
 
   useEffect(() => {
     if (!isReady) return;
+    if (fontError) services.logError('useFonts', fontError);
     services.hideSplashScreen();
     // The files are in the cache directory; after a failure, the next start deletes them.
-    services.deleteSharedFiles().catch(() => {});
-  }, [isReady, services]);
+    services.deleteSharedFiles().catch((error) => services.logError('deleteSharedFiles', error));
+  }, [isReady, fontError, services]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -54,9 +57,14 @@ export default function App({ services }) {
         <ServicesContext value={services}>
           <StoreContext value={store}>
             {isReady && (
-              <ErrorBoundary fallback={CrashScreen}>
-                {loadStatus === 'newerSchema' ? <UpdateRequiredScreen /> : <RootNavigator />}
-              </ErrorBoundary>
+              <TapGuardContext value={tapGuard}>
+                <ErrorBoundary
+                  fallback={CrashScreen}
+                  onError={(error) => services.logError('Rendering', error)}
+                >
+                  {loadStatus === 'newerSchema' ? <UpdateRequiredScreen /> : <RootNavigator />}
+                </ErrorBoundary>
+              </TapGuardContext>
             )}
           </StoreContext>
         </ServicesContext>

@@ -76,6 +76,22 @@ const appRules = {
       selector: "Property[key.name='fontWeight']",
       message: 'Android falls back to the system font; use the font family of that weight.',
     },
+    {
+      selector: "Property[key.name='textTransform']",
+      message: "Android applies the device's locale; use an upper-case text variant.",
+    },
+    {
+      selector: "Property[key.name='aspectRatio']",
+      message: 'Yoga applies it before maxWidth; set both dimensions.',
+    },
+    {
+      selector: "JSXAttribute[name.name='selectTextOnFocus']",
+      message: 'Android selects again at the next layout, which loses the first typed letter.',
+    },
+    {
+      selector: 'CatchClause[param=null]',
+      message: 'Pass the error to logError, or throw it as a cause.',
+    },
   ],
 };
 

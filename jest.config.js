@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   'standard-navigation',
   'lucide-react-native',
+  '@shopify/flash-list',
 ];
 
 function createProject(platform) {

@@ -4,6 +4,13 @@ import { FONT_FILES } from '../src/theme/typography.js';
 
 const MAX_TAP_DISTANCE = 10;
 
+/** Makes CSS agree with the phone's layout engine, and the preview's switch with the native one. */
+const PREVIEW_CSS = `
+  input, textarea { outline: none; min-width: 0; }
+  [dir='auto'] { min-width: 0; }
+  :has(> input[role='switch']) > div:nth-child(2) { background-color: white !important; }
+`;
+
 /**
  * Loads the fonts from memory, as a phone loads them from its bundle. The browser capture clones
  * the page, and the clone would otherwise request each font file again.
@@ -54,6 +61,9 @@ function selectFile() {
 /** Resolves to the services that a browser lacks. Sharing or saving a file downloads it. */
 export async function createBrowserStandIns() {
   suppressClicksAfterDrags();
+  document.head.prepend(
+    Object.assign(document.createElement('style'), { textContent: PREVIEW_CSS }),
+  );
   await loadFontsIntoMemory();
   const urlByFileName = new Map();
   const createTextUrl = (text) => URL.createObjectURL(new Blob([text]));

@@ -3,7 +3,7 @@ import { updateSplit } from '../src/features/setups/setup.js';
 import { createPlayers } from './createPlayers.js';
 
 /** Returns a setup generated from `players`, at randomness 0 unless `fields` says otherwise. */
-export function createGeneratedSetup(players, { title = '', ...fields } = {}) {
+export function createGeneratedSetup(players, { title = '', previousTeams, ...fields } = {}) {
   const teamSize = Math.min(Math.floor(players.length / (fields.teamCount ?? 2)), 11);
   const setup = createSetup({
     id: 'setup-1',
@@ -12,6 +12,7 @@ export function createGeneratedSetup(players, { title = '', ...fields } = {}) {
     format: `${teamSize}v${teamSize}`,
     randomness: 0,
     players,
+    teamStyles: previousTeams,
     ...fields,
   });
   return { ...setup, title };

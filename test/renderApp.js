@@ -2,10 +2,11 @@ import Slider from '@react-native-community/slider';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import App from '../App.js';
+import { TAP_GUARD_MS } from '../src/components/tapGuard.js';
 import { createFakeServices, createFakeStorage } from './fakeServices.js';
 import { installFakeClock } from './installFakeClock.js';
 
-/** Longer than a sheet's animation and shorter than any timeout of the app. */
+/** Longer than a sheet's animation and shorter than any message or deletion timeout. */
 const SETTLE_DELAY_MS = 300;
 
 installFakeClock();
@@ -37,6 +38,7 @@ export function renderApp(storedValues) {
 /** Replaces the running app with a new one that has only the same storage. */
 export function restartApp({ storage }) {
   screen.unmount();
+  storage.restartProcess();
   return startApp(createFakeServices(storage));
 }
 
@@ -45,8 +47,16 @@ export function getControl(name, role = 'button') {
   return screen.getAllByRole(role, { name }).at(-1);
 }
 
+/** Presses after `delay` milliseconds, and does not let the app settle. */
+export async function pressAfter(delay, name, role) {
+  await advanceTime(delay);
+  const control = getControl(name, role);
+  await act(async () => fireEvent.press(control));
+}
+
+/** Presses once the tap guard has ended, and lets the app settle. */
 export async function press(name, role) {
-  fireEvent.press(getControl(name, role));
+  await pressAfter(TAP_GUARD_MS, name, role);
   await settleApp();
 }
 

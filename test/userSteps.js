@@ -26,8 +26,20 @@ export function deleteRow(name) {
   return sendAccessibilityAction(getControl(name), 'delete');
 }
 
+function getRowOffset(element) {
+  const top = StyleSheet.flatten(element.props.style)?.top;
+  return top ?? getRowOffset(element.parent);
+}
+
+/** Returns controls of a RecyclingList from top to bottom; their order in the tree is arbitrary. */
+export function listRowControls(role, options) {
+  return screen
+    .queryAllByRole(role, options)
+    .sort((first, second) => getRowOffset(first) - getRowOffset(second));
+}
+
 export function listRosterNames() {
-  const checkboxes = screen.queryAllByRole('checkbox');
+  const checkboxes = listRowControls('checkbox');
   return checkboxes.map((checkbox) => checkbox.props.accessibilityLabel.replace(/ available$/, ''));
 }
 
@@ -46,8 +58,34 @@ export async function renderTeams(currentSetup, otherValues) {
 
 /** Returns the sorted names of the players that Teams shows in one team. */
 export function listTeamMembers(teamName) {
-  const rows = screen.getAllByRole('button', { name: new RegExp(`, ${teamName}, .*rating`) });
+  const rows = screen.getAllByRole('button', {
+    name: new RegExp(`, ${teamName}, (Field|Goalkeeper|Spare)`),
+  });
   return rows.map((row) => row.props.accessibilityLabel.split(', ')[0]).sort();
+}
+
+/** Opens a player's sheet on Teams, and presses each of actionNames in turn. */
+export async function editTeamPlayer(playerName, ...actionNames) {
+  await press(new RegExp(`^${playerName}, .*, (Field|Goalkeeper|Spare)`));
+  for (const actionName of actionNames) await press(actionName);
+}
+
+export async function renameTeam(teamName, newName) {
+  await press(new RegExp(`^${teamName}, strength`));
+  await typeText('Name', newName);
+  await press('Apply');
+}
+
+export async function pasteList(text) {
+  await press('Paste a list');
+  await typeText('List of players', text);
+}
+
+export function listSelectedNames({ storage }) {
+  return storage
+    .readValue('players')
+    .filter((player) => player.available)
+    .map(({ name }) => name);
 }
 
 export async function saveSetup(title) {

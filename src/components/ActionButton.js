@@ -15,7 +15,7 @@ const VARIANTS = {
   disabled: { color: colors.textSecondary, style: { backgroundColor: colors.disabled } },
 };
 
-/** `flex` shares a row with other buttons: the label is smaller, and gives way to the spinner. */
+/** `flex` shares a row with other buttons: the label is smaller, and hidden while isBusy. */
 export function ActionButton({
   label,
   variant = 'primary',
@@ -24,6 +24,7 @@ export function ActionButton({
   flex,
   isDisabled = false,
   isBusy = false,
+  isRepeatable,
   onPress,
 }) {
   const { color, style } = VARIANTS[isDisabled ? 'disabled' : variant];
@@ -32,7 +33,8 @@ export function ActionButton({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={[styles.button, style, { flex }]}
     >
       {variant === 'primary' && !isDisabled && (

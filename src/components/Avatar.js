@@ -4,11 +4,14 @@ import { radii } from '../theme/layout.js';
 import { AppText } from './AppText.js';
 import { extractInitials } from './extractInitials.js';
 
-export function Avatar({ name, isDimmed }) {
+export function Avatar({ name, isDimmed, size = 40 }) {
   const color = isDimmed ? colors.textSecondary : colors.accent;
   return (
-    <View aria-hidden style={[styles.circle, createTintStyle(color)]}>
-      <AppText variant="labelSmall" color={color} allowFontScaling={false}>
+    <View
+      aria-hidden
+      style={[styles.circle, createTintStyle(color), { width: size, height: size }]}
+    >
+      <AppText variant={size < 40 ? 'detail' : 'labelSmall'} color={color} allowFontScaling={false}>
         {extractInitials(name)}
       </AppText>
     </View>
@@ -17,8 +20,6 @@ export function Avatar({ name, isDimmed }) {
 
 const styles = StyleSheet.create({
   circle: {
-    width: 40,
-    height: 40,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

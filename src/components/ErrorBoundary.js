@@ -1,11 +1,15 @@
 import { Component } from 'react';
 
-/** Shows `fallback` after a render error. Its onReset prop mounts `children` afresh. */
+/** Passes a render error to onError and shows `fallback`, whose onReset remounts `children`. */
 export class ErrorBoundary extends Component {
   state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch(error) {
+    this.props.onError(error);
   }
 
   render() {

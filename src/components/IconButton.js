@@ -6,6 +6,7 @@ import { TouchTarget } from './TouchTarget.js';
 const VARIANTS = {
   plain: { color: colors.text },
   subtle: { color: colors.textSecondary },
+  accent: { color: colors.accent },
   tinted: { color: colors.accent, style: createTintStyle(colors.accent) },
   disabled: { color: colors.control, style: { backgroundColor: colors.disabled } },
 };
@@ -16,6 +17,7 @@ export function IconButton({
   variant = 'tinted',
   size = sizes.touchTarget,
   isDisabled = false,
+  isRepeatable,
   onPress,
 }) {
   const { color, style } = VARIANTS[isDisabled ? 'disabled' : variant];
@@ -23,7 +25,8 @@ export function IconButton({
     <TouchTarget
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={[styles.button, style, { width: size, height: size }]}
     >
       <Icon color={color} size={variant === 'plain' ? 26 : 21} />

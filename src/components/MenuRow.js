@@ -1,10 +1,14 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors } from '../theme/colors.js';
 import { spacing } from '../theme/layout.js';
-import { AppText, Caption } from './AppText.js';
+import { Caption } from './AppText.js';
 import { ChevronRightIcon } from './icons.js';
+import { NameText } from './NameText.js';
 import { Column } from './Stack.js';
 import { TouchTarget } from './TouchTarget.js';
+
+/** The width of the padding and of the leading and trailing elements, at their widest. */
+const TITLE_INSET = 150;
 
 const VARIANTS = {
   regular: { iconColor: colors.accent, textColor: colors.text },
@@ -20,7 +24,8 @@ export function Chevron() {
 export function MenuRow({
   title,
   description,
-  accessibleLabel = title,
+  warning,
+  accessibleLabel,
   icon: Icon,
   leading,
   trailing,
@@ -29,22 +34,22 @@ export function MenuRow({
   isBusy = false,
   onPress,
 }) {
+  const { width } = useWindowDimensions();
   const { iconColor, textColor } = VARIANTS[variant];
   return (
     <TouchTarget
-      aria-label={accessibleLabel}
-      accessibilityHint={description}
+      aria-label={accessibleLabel ?? title}
+      accessibilityHint={[description, warning].filter(Boolean).join('. ')}
       aria-busy={isBusy}
       disabled={variant === 'disabled' || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.row, !isFirst && styles.divided]}
     >
       {Icon ? <Icon color={iconColor} size={21} /> : leading}
       <Column fills>
-        <AppText variant="label" color={textColor}>
-          {title}
-        </AppText>
+        <NameText name={title} variant="label" color={textColor} width={width - TITLE_INSET} />
         {description && <Caption>{description}</Caption>}
+        {warning && <Caption color={colors.warning}>{warning}</Caption>}
       </Column>
       {trailing}
     </TouchTarget>

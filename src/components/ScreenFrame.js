@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { createContext, useContext, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { applyAlpha, colors } from '../theme/colors.js';
@@ -7,19 +8,31 @@ import { Column } from './Stack.js';
 
 const FOOTER_FADE_COLORS = [applyAlpha(colors.screen, 0), colors.screen];
 
-/** The content padding for a screen's scroll view or list. */
-export const screenContentStyle = {
-  gap: spacing.md,
-  paddingHorizontal: spacing.lg,
-  paddingBottom: spacing.lg,
-};
+const OverlayHeightContext = createContext(0);
+
+/** Ends scrolling content, so that its last row can be scrolled clear of the screen's overlay. */
+export function ContentEnd() {
+  return <View style={{ height: useContext(OverlayHeightContext) + spacing.lg }} />;
+}
 
 export function ScreenScrollView({ children }) {
-  return <ScrollView contentContainerStyle={screenContentStyle}>{children}</ScrollView>;
+  return (
+    <ScrollView>
+      <Column gap="md" style={styles.content}>
+        {children}
+      </Column>
+      <ContentEnd />
+    </ScrollView>
+  );
 }
 
 /** The background, safe areas and fixed parts of a screen. `overlay` floats above the footer. */
 export function ScreenFrame({ header, footer, overlay, hasTabBar, children }) {
+  // The height never shrinks, because that would move the rows under a finger.
+  const [overlayHeight, setOverlayHeight] = useState(0);
+  function measureOverlay({ nativeEvent: { layout } }) {
+    if (layout.height > overlayHeight) setOverlayHeight(layout.height);
+  }
   const insets = useSafeAreaInsets();
   const paddingBottom = hasTabBar ? 0 : insets.bottom;
 
@@ -30,9 +43,9 @@ export function ScreenFrame({ header, footer, overlay, hasTabBar, children }) {
         {header}
       </Column>
       <Column fills>
-        {children}
+        <OverlayHeightContext value={overlayHeight}>{children}</OverlayHeightContext>
         {footer && <LinearGradient colors={FOOTER_FADE_COLORS} style={styles.footerFade} />}
-        <Column gap="sm" style={styles.overlay}>
+        <Column gap="sm" onLayout={measureOverlay} style={styles.overlay}>
           {overlay}
         </Column>
       </Column>
@@ -48,7 +61,8 @@ export function ScreenFrame({ header, footer, overlay, hasTabBar, children }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.screen },
   gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 320 },
-  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  content: { paddingHorizontal: spacing.lg },
   footerFade: {
     position: 'absolute',
     left: 0,

@@ -5,17 +5,24 @@ import { IconButton } from './IconButton.js';
 import { ChevronLeftIcon } from './icons.js';
 import { Column, Row } from './Stack.js';
 
-/** A tab's large title, or with onBack a stack screen's smaller one. `children` are its actions. */
+/**
+ * A tab's large title, or with onBack a stack screen's smaller one. `title` is text or an element,
+ * and `children` are the actions.
+ */
 export function ScreenHeader({ title, subtitle, onBack, children }) {
   return (
-    <Row gap={onBack ? 'xs' : 'sm'} style={onBack && styles.withBackButton}>
+    <Row gap="xs" style={onBack && styles.withBackButton}>
       {onBack && (
         <IconButton label="Back" icon={ChevronLeftIcon} variant="plain" onPress={onBack} />
       )}
       <Column fills>
-        <AppText variant={onBack ? 'title' : 'screenTitle'} role="heading">
-          {title}
-        </AppText>
+        {typeof title === 'string' ? (
+          <AppText variant={onBack ? 'title' : 'screenTitle'} role="heading">
+            {title}
+          </AppText>
+        ) : (
+          title
+        )}
         {subtitle}
       </Column>
       {children}

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { applyAlpha, colors } from '../theme/colors.js';
 import { radii, sizes, spacing } from '../theme/layout.js';
-import { AppText, Overline } from './AppText.js';
+import { AppText, Caption, Overline } from './AppText.js';
 import { Column, Row } from './Stack.js';
 import { TouchTarget } from './TouchTarget.js';
 
-function Segment({ option, isSelected, isIconOnly, onPress }) {
+function Segment({ option, isSelected, onPress }) {
   const { label, icon: Icon } = option;
   const color = isSelected ? colors.text : colors.textSecondary;
   return (
@@ -18,32 +18,30 @@ function Segment({ option, isSelected, isIconOnly, onPress }) {
     >
       <Row style={[styles.tile, isSelected && styles.selectedTile]}>
         {Icon && <Icon color={color} size={18} />}
-        {!isIconOnly && (
-          <AppText variant="labelSmall" color={color}>
-            {label}
-          </AppText>
-        )}
+        <AppText variant="labelSmall" color={color}>
+          {label}
+        </AppText>
       </Row>
     </TouchTarget>
   );
 }
 
-/** `options` is [{ value, label, icon }]. With isIconOnly, the labels are only spoken. */
-export function SegmentedControl({ label, options, value, isIconOnly, onChange }) {
+/** `options` is [{ value, label, icon }]. */
+export function SegmentedControl({ label, hint, options, value, onChange }) {
   return (
     <Column gap="sm">
-      {!isIconOnly && <Overline>{label}</Overline>}
+      <Overline>{label}</Overline>
       <View role="radiogroup" aria-label={label} style={styles.track}>
         {options.map((option) => (
           <Segment
             key={option.label}
             option={option}
             isSelected={option.value === value}
-            isIconOnly={isIconOnly}
             onPress={() => onChange(option.value)}
           />
         ))}
       </View>
+      {hint && <Caption>{hint}</Caption>}
     </Column>
   );
 }

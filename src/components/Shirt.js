@@ -8,6 +8,7 @@ const COLLAR = 'M17 3C19 8 29 8 31 3L33 3.8C31 12 17 12 15 3.8Z';
 
 /** `kit` comes from getTeamPalette. `label` is printed on the chest. */
 export function Shirt({ kit, size = 32, label }) {
+  const labelStyle = { fontSize: Math.max(11, size * 0.25), lineHeight: size * 0.34 };
   return (
     <View style={{ width: size, height: size }}>
       <Svg width={size} height={size} viewBox="0 0 48 48">
@@ -22,7 +23,7 @@ export function Shirt({ kit, size = 32, label }) {
       </Svg>
       {label !== undefined && (
         <View style={styles.chest}>
-          <AppText variant="tag" color={kit.text} allowFontScaling={false}>
+          <AppText variant="tag" color={kit.text} allowFontScaling={false} style={labelStyle}>
             {label}
           </AppText>
         </View>

@@ -1,49 +1,35 @@
-import Slider from '@react-native-community/slider';
-import { StyleSheet, View } from 'react-native';
 import { useServices } from '../services/ServicesContext.js';
 import { colors } from '../theme/colors.js';
 import { sizes } from '../theme/layout.js';
 import { AppText, Caption, Overline } from './AppText.js';
-import { IconButton } from './IconButton.js';
-import { MinusIcon, PlusIcon } from './icons.js';
+import { SliderTrack } from './SliderTrack.js';
 import { Column, Row } from './Stack.js';
+import { StepButton } from './StepButton.js';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A labelled slider. It has − and + buttons, or endCaptions as [start, end] below its track. */
-export function SliderField({
-  label,
-  value,
-  valueText = String(value),
-  range: { min, max, step },
-  endCaptions,
-  onChange,
-  onRelease,
-}) {
+export function SliderField({ label, value, unit = '', range, endCaptions, onChange, onRelease }) {
   const { playHaptic } = useServices();
-
-  const isInRange = (newValue) => newValue >= min && newValue <= max;
+  const valueText = `${value}${unit}`;
 
   function changeValue(newValue) {
-    if (newValue === value || !isInRange(newValue)) return;
+    if (newValue === value || newValue < range.min || newValue > range.max) return;
     playHaptic();
     onChange(newValue);
   }
 
   function handleAccessibilityAction({ nativeEvent }) {
-    changeValue(nativeEvent.actionName === 'increment' ? value + step : value - step);
+    changeValue(nativeEvent.actionName === 'increment' ? value + range.step : value - range.step);
   }
 
-  const renderStepButton = (verb, icon, newValue) =>
-    !endCaptions && (
-      <IconButton
-        label={`${verb} ${label.toLowerCase()}`}
-        icon={icon}
-        size={sizes.input}
-        isDisabled={!isInRange(newValue)}
-        onPress={() => changeValue(newValue)}
-      />
-    );
+  const stepProps = {
+    subject: label.toLowerCase(),
+    value,
+    range,
+    size: sizes.input,
+    onChange: changeValue,
+  };
 
   return (
     <Column>
@@ -54,34 +40,21 @@ export function SliderField({
         </AppText>
       </Row>
       <Row gap="md">
-        {renderStepButton('Decrease', MinusIcon, value - step)}
-        {/* The native slider does not answer VoiceOver's adjustments, so this view does. */}
+        {!endCaptions && <StepButton direction={-1} {...stepProps} />}
+        {/* The native slider does not answer VoiceOver's adjustments, so this view does.
+            role="slider" would not give it the adjustable trait on iOS. */}
         <Column
           fills
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuetext={valueText}
           accessibilityActions={ADJUST_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
         >
-          <View aria-hidden>
-            <Slider
-              value={value}
-              minimumValue={min}
-              maximumValue={max}
-              step={step}
-              tapToSeek
-              onValueChange={changeValue}
-              onSlidingComplete={onRelease}
-              minimumTrackTintColor={colors.accent}
-              maximumTrackTintColor={colors.inputBorder}
-              thumbTintColor={colors.text}
-              style={styles.slider}
-            />
-          </View>
+          <SliderTrack value={value} range={range} onChange={changeValue} onRelease={onRelease} />
         </Column>
-        {renderStepButton('Increase', PlusIcon, value + step)}
+        {!endCaptions && <StepButton direction={1} {...stepProps} />}
       </Row>
       {endCaptions && (
         <Row isSpread>
@@ -92,7 +65,3 @@ export function SliderField({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  slider: { height: sizes.touchTarget },
-});

@@ -1,24 +1,61 @@
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { applyAlpha, colors } from '../theme/colors.js';
-import { radii, spacing } from '../theme/layout.js';
+import { durations, radii, spacing } from '../theme/layout.js';
 import { AppText } from './AppText.js';
-import { FadeInView } from './FadeInView.js';
+import { TAP_GUARD_MS } from './tapGuard.js';
 import { TextButton } from './TextButton.js';
 import { useAnnouncement } from './useAnnouncement.js';
+import { useMotionDuration } from './useMotionDuration.js';
 
-/** `action` is { label, onPress }. Without one, touches pass through to the content below. */
-export function Snackbar({ text, action }) {
+// The resting style is the visible one, because an animation can be dropped in the background.
+const FADE_IN = { from: { opacity: 0, transform: [{ translateY: spacing.sm }] } };
+
+function Bar({ text, action }) {
   useAnnouncement(text);
+  const animationDuration = useMotionDuration(durations.medium);
   return (
-    <FadeInView style={[styles.snackbar, !action && styles.passThrough]}>
+    <Animated.View style={[styles.bar, { animationName: FADE_IN, animationDuration }]}>
       <AppText style={styles.text}>{text}</AppText>
       {action && <TextButton {...action} />}
-    </FadeInView>
+    </Animated.View>
+  );
+}
+
+/**
+ * Shows `message`, which is null or { text, action: { label, onPress } }. Touches pass through one
+ * without an action. One with an action keeps its area for TAP_GUARD_MS after it goes, so that a
+ * late tap does not reach the control below.
+ */
+export function Snackbar({ message }) {
+  const [guardedMessage, setGuardedMessage] = useState(null);
+  if (message && guardedMessage?.text !== message.text) setGuardedMessage(message);
+  const isExpired = !message && guardedMessage !== null;
+
+  useEffect(() => {
+    if (!isExpired) return undefined;
+    const timeout = setTimeout(() => setGuardedMessage(null), TAP_GUARD_MS);
+    return () => clearTimeout(timeout);
+  }, [isExpired]);
+
+  const shownMessage = message ?? guardedMessage;
+  if (!shownMessage) return null;
+  return (
+    <View
+      collapsable={false}
+      testID="snackbar-area"
+      style={!shownMessage.action && styles.passThrough}
+    >
+      <View aria-hidden={isExpired} style={isExpired && styles.expired}>
+        <Bar key={shownMessage.text} {...shownMessage} />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  snackbar: {
+  bar: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -31,5 +68,6 @@ const styles = StyleSheet.create({
     boxShadow: `0 6px 20px ${colors.backdrop}`,
   },
   passThrough: { pointerEvents: 'none' },
+  expired: { opacity: 0, pointerEvents: 'none' },
   text: { flex: 1, paddingVertical: 14 },
 });

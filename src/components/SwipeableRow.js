@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useLayoutEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, createTintStyle } from '../theme/colors.js';
@@ -6,6 +6,7 @@ import { radii, spacing } from '../theme/layout.js';
 import { AppText } from './AppText.js';
 import { TrashIcon } from './icons.js';
 import { Row } from './Stack.js';
+import { useTapGuard } from './tapGuard.js';
 
 const DELETE_DISTANCE = 96;
 const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
@@ -35,13 +36,14 @@ function Content() {
   return useContext(ContentContext);
 }
 
-function Swipeable({ onDelete }) {
+function Swipeable({ swipeableRef, onOpenRef }) {
   return (
     <ReanimatedSwipeable
+      ref={swipeableRef}
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={renderDeletePanel}
-      onSwipeableOpen={() => onDelete()}
+      onSwipeableOpen={() => onOpenRef.current()}
     >
       <Content />
     </ReanimatedSwipeable>
@@ -49,14 +51,29 @@ function Swipeable({ onDelete }) {
 }
 
 /**
- * Calls onDelete once the row has been swiped out to the left. A list must key the row by its
- * entry, never by position, because the list can shift before the swipe settles.
- * ReanimatedSwipeable rebuilds its gestures on every render, so `children` bypass it by context.
+ * Calls onDelete once the row has been swiped out to the left, and slides back if that returns
+ * false. ReanimatedSwipeable rebuilds its gestures on every render, so `children` reach it by
+ * context and onDelete by a ref.
  */
-export function SwipeableRow({ onDelete, children }) {
+export function SwipeableRow({ entryId, onDelete, children }) {
+  const { activateGuard } = useTapGuard();
+  const swipeableRef = useRef(null);
+  const onOpenRef = useRef(null);
+  const entryIdRef = useRef(entryId);
+
+  useLayoutEffect(() => {
+    onOpenRef.current = () => {
+      activateGuard();
+      if (!onDelete()) swipeableRef.current.close();
+    };
+    // The list recycles a row for another entry, which must not inherit its swipe.
+    if (entryIdRef.current !== entryId) swipeableRef.current.reset();
+    entryIdRef.current = entryId;
+  });
+
   return (
     <ContentContext value={children}>
-      <Swipeable onDelete={onDelete} />
+      <Swipeable swipeableRef={swipeableRef} onOpenRef={onOpenRef} />
     </ContentContext>
   );
 }

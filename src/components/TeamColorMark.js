@@ -8,12 +8,10 @@ export function createTeamFillStyle(teamColor) {
   return { backgroundColor: fill, borderColor: edge, borderWidth: 1 };
 }
 
-/** `shape` is 'dot' or 'bar'. */
-export function TeamColorMark({ color, shape }) {
-  return <View style={[styles[shape], createTeamFillStyle(color)]} />;
+export function TeamColorMark({ color }) {
+  return <View style={[styles.dot, createTeamFillStyle(color)]} />;
 }
 
 const styles = StyleSheet.create({
   dot: { width: 12, height: 12, borderRadius: radii.pill },
-  bar: { height: 5, borderRadius: radii.pill },
 });

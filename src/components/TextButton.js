@@ -1,20 +1,21 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors } from '../theme/colors.js';
 import { spacing } from '../theme/layout.js';
 import { AppText } from './AppText.js';
 import { TouchTarget } from './TouchTarget.js';
 
-export function TextButton({
-  label,
-  accessibleLabel = label,
-  icon: Icon,
-  color = colors.accent,
-  onPress,
-}) {
+export function TextButton({ label, accessibleLabel, icon: Icon, isBusy = false, onPress }) {
   return (
-    <TouchTarget aria-label={accessibleLabel} onPress={() => onPress()} style={styles.button}>
-      {Icon && <Icon color={color} size={18} />}
-      <AppText variant="labelSmall" color={color}>
+    <TouchTarget
+      aria-label={accessibleLabel ?? label}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      onPress={onPress}
+      style={styles.button}
+    >
+      {isBusy && <ActivityIndicator color={colors.accent} />}
+      {Icon && !isBusy && <Icon color={colors.accent} size={18} />}
+      <AppText variant="labelSmall" color={colors.accent}>
         {label}
       </AppText>
     </TouchTarget>

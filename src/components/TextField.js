@@ -1,19 +1,25 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { countCodePoints, normalizeText } from '../features/text.js';
+import { countCodePoints, MAX_TEXT_INPUT_LENGTH, normalizeText } from '../features/text.js';
 import { colors } from '../theme/colors.js';
 import { radii, sizes, spacing } from '../theme/layout.js';
 import { fonts, MAX_FONT_SCALE } from '../theme/typography.js';
 import { AppText, Caption, Overline } from './AppText.js';
+import { IconButton } from './IconButton.js';
+import { XIcon } from './icons.js';
 import { Column, Row } from './Stack.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
-/** characterLimit shows a count and never cuts the text. Other props go to the TextInput. */
+/**
+ * characterLimit shows a count, and clearLabel a button that empties the field.
+ * Other props go to the TextInput.
+ */
 export function TextField({
   label,
   isLabelHidden,
   icon: Icon,
-  trailing,
+  clearLabel,
+  inputHeight,
   characterLimit,
   errorMessage,
   hint,
@@ -40,23 +46,32 @@ export function TextField({
           autoComplete="off"
           keyboardAppearance="dark"
           returnKeyType="done"
+          maxLength={MAX_TEXT_INPUT_LENGTH}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
-          style={styles.input}
+          style={[styles.input, inputHeight && [styles.multiline, { height: inputHeight }]]}
           {...inputProps}
         />
         {characterLimit && characterCount > 0 && (
           <Caption
             color={characterCount > characterLimit ? colors.danger : colors.textSecondary}
-            style={styles.counter}
+            style={[styles.counter, !clearLabel && styles.lastItem]}
           >
             {characterCount}/{characterLimit}
           </Caption>
         )}
-        {trailing}
+        {clearLabel && inputProps.value !== '' && (
+          <IconButton
+            label={clearLabel}
+            icon={XIcon}
+            variant="subtle"
+            isRepeatable
+            onPress={() => inputProps.onChangeText('')}
+          />
+        )}
       </Row>
       {errorMessage && (
         <AppText variant="caption" color={colors.danger}>
@@ -80,15 +95,13 @@ const styles = StyleSheet.create({
   invalid: { borderColor: colors.danger },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: sizes.input - 2,
     padding: 0,
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 16,
-    // The box shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
-  counter: { flexShrink: 0, paddingRight: spacing.md },
+  multiline: { paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },
+  counter: { flexShrink: 0 },
+  lastItem: { paddingRight: spacing.md },
 });

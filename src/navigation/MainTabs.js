@@ -2,9 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BookmarkIcon, SettingsIcon, UsersIcon } from '../components/icons.js';
+import { useTapGuard } from '../components/tapGuard.js';
 import { RosterScreen } from '../screens/roster/RosterScreen.js';
 import { SavedSetupsScreen } from '../screens/savedSetups/SavedSetupsScreen.js';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
+import { renderWithOverlays } from '../screens/shared/OverlayProvider.js';
 import { colors, createTintStyle } from '../theme/colors.js';
 import { radii, spacing } from '../theme/layout.js';
 import { fonts } from '../theme/typography.js';
@@ -25,9 +27,14 @@ function createTabOptions(title, Icon) {
 }
 
 export function MainTabs() {
+  const tapGuard = useTapGuard();
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      screenLayout={renderWithOverlays}
+      screenListeners={{
+        tabPress: (event) => tapGuard.getState().isActive && event.preventDefault(),
+      }}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,

@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { MatchSetupScreen } from '../screens/matchSetup/MatchSetupScreen.js';
+import { renderWithOverlays } from '../screens/shared/OverlayProvider.js';
 import { TeamsScreen } from '../screens/teams/TeamsScreen.js';
 import { colors } from '../theme/colors.js';
 import { fonts } from '../theme/typography.js';
@@ -34,6 +35,7 @@ export function RootNavigator() {
     <NavigationContainer theme={NAVIGATION_THEME}>
       {/* On iOS 26 the full-screen back gesture would capture drags on sliders. */}
       <RootStack.Navigator
+        screenLayout={renderWithOverlays}
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}
       >
         <RootStack.Screen name="Tabs" component={MainTabs} />

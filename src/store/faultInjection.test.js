@@ -6,13 +6,14 @@ import { loadStore } from '../../test/loadStore.js';
 import { RuleError } from '../features/RuleError.js';
 
 const FLOW_STEPS = [
+  (actions) => actions.updateSettings({ teamsView: 'list' }),
   (actions) => actions.savePlayer(createPlayer({ name: 'Added' })),
   (actions) => actions.importPlayers([{ name: 'Imported', rating: 6 }], { replaceRoster: false }),
   (actions) => actions.updateSettings({ defaultRandomness: 60 }),
   (actions, { players }) =>
     players.length > 0 && actions.generateSetup({ teamCount: 2, format: '5v5', randomness: 20 }),
-  (actions, { currentSetup }) => currentSetup && actions.shuffleCurrentSetup(),
-  (actions, { currentSetup }) => currentSetup && actions.saveCurrentSetup('New', { asNew: true }),
+  (actions, { currentSetup }) => currentSetup && actions.shuffleTeams(),
+  (actions, { currentSetup }) => currentSetup && actions.saveShownSetup('New', { asNew: true }),
 ];
 
 const CORRUPT_SETUPS = JSON.stringify([...storedVersion1.setups, { id: 'corrupt' }]);

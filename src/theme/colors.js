@@ -8,6 +8,7 @@ export const colors = {
   input: '#0A1120',
   tabBar: '#0E1528',
   raised: '#1B2A48',
+  highlight: '#0C2C40',
   disabled: '#182238',
   backdrop: 'rgba(2, 5, 12, 0.72)',
 
@@ -37,6 +38,7 @@ export const COLOR_BY_BALANCE_LABEL = {
   Balanced: colors.success,
   Close: colors.warning,
   Uneven: colors.danger,
+  'Uneven sides': colors.danger,
 };
 
 const translucentColorByKey = new Map();

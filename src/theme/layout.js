@@ -1,4 +1,4 @@
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16 };
+export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16 };
 
 export const radii = { input: 12, row: 14, card: 16, sheet: 24, pill: 999 };
 

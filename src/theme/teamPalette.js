@@ -2,9 +2,8 @@ import Color from 'color';
 import { colors } from './colors.js';
 
 const MIN_EDGE_CONTRAST = 2;
-const MIN_TINT_CONTRAST = 1.3;
 const MIN_KIT_DISTANCE = 140;
-const HEADER_TINT = 0.13;
+const OUTLINE_WEIGHT = 0.65;
 
 const paletteByColor = new Map();
 
@@ -32,20 +31,18 @@ function createKit(fill) {
 
 /**
  * Returns the colors to draw a team with, which stay visible and readable for any teamColor:
- * `kit` and `goalkeeperKit` as { fill, text, shade, edge }, and the card header's fill.
+ * `kit` and `goalkeeperKit` as { fill, text, shade, edge }, and the `outline` of its card.
  */
 export function getTeamPalette(teamColor) {
   if (!paletteByColor.has(teamColor)) {
     const color = Color(teamColor);
     const resemblesAmber = calculateDistance(color, Color(colors.warning)) < MIN_KIT_DISTANCE;
     const kit = createKit(teamColor);
-    // A near-black tint would leave the header the same color as the card.
-    const tint =
-      color.contrast(Color(colors.card)) < MIN_TINT_CONTRAST ? Color(colors.control) : color;
+    const isHardToSee = color.contrast(Color(colors.screen)) < MIN_EDGE_CONTRAST;
     paletteByColor.set(teamColor, {
       kit,
       goalkeeperKit: createKit(resemblesAmber ? colors.accent : colors.warning),
-      headerFill: Color(colors.card).mix(tint, HEADER_TINT).hex(),
+      outline: isHardToSee ? colors.control : Color(colors.card).mix(color, OUTLINE_WEIGHT).hex(),
     });
   }
   return paletteByColor.get(teamColor);

@@ -16,17 +16,24 @@ function checkAnyTeamColor(checkPalette) {
   );
 }
 
-describe.each(['screen', 'screenTop', 'card', 'sheet', 'input', 'tabBar', 'raised', 'disabled'])(
-  'on %s',
-  (surface) => {
-    test.each(['text', 'textSecondary', 'accent', 'success', 'warning', 'danger'])(
-      '%s is readable',
-      (name) => {
-        expect(getContrast(colors[name], colors[surface])).toBeGreaterThan(MIN_TEXT_CONTRAST);
-      },
-    );
-  },
-);
+describe.each([
+  'screen',
+  'screenTop',
+  'card',
+  'sheet',
+  'input',
+  'tabBar',
+  'raised',
+  'highlight',
+  'disabled',
+])('on %s', (surface) => {
+  test.each(['text', 'textSecondary', 'accent', 'success', 'warning', 'danger'])(
+    '%s is readable',
+    (name) => {
+      expect(getContrast(colors[name], colors[surface])).toBeGreaterThan(MIN_TEXT_CONTRAST);
+    },
+  );
+});
 
 test.each(['textSecondary', 'accent', 'success', 'warning', 'danger'])(
   '%s is readable on its own tint',
@@ -48,9 +55,10 @@ describe('for any team color', () => {
     });
   });
 
-  test('secondary text on the header is readable', () => {
-    checkAnyTeamColor(({ headerFill }) => {
-      expect(getContrast(colors.textSecondary, headerFill)).toBeGreaterThan(MIN_TEXT_CONTRAST);
+  test('the band or its outline stands out from the screen', () => {
+    checkAnyTeamColor(({ kit, outline }) => {
+      const contrasts = [kit.fill, outline].map((color) => getContrast(color, colors.screen));
+      expect(Math.max(...contrasts)).toBeGreaterThanOrEqual(2);
     });
   });
 

@@ -22,26 +22,29 @@ function defineVariant(fontFamily, fontSize, lineHeight, style) {
   return { fontFamily, fontSize, lineHeight, ...style };
 }
 
-const createCapitals = (letterSpacing) => ({ letterSpacing, textTransform: 'uppercase' });
+export const UPPER_CASE_VARIANTS = ['screenTitle', 'title', 'button', 'buttonSmall', 'overline'];
 
 export const textStyles = StyleSheet.create({
-  screenTitle: defineVariant(fonts.display, 32, 38, createCapitals(1.5)),
-  title: defineVariant(fonts.display, 22, 28, createCapitals(1.2)),
-  button: defineVariant(fonts.display, 18, 22, createCapitals(1.4)),
-  buttonSmall: defineVariant(fonts.display, 16, 20, createCapitals(0.7)),
+  screenTitle: defineVariant(fonts.display, 32, 38, { letterSpacing: 1.5 }),
+  title: defineVariant(fonts.display, 22, 28, { letterSpacing: 1.2 }),
+  button: defineVariant(fonts.display, 18, 22, { letterSpacing: 1.4 }),
+  buttonSmall: defineVariant(fonts.display, 16, 20, { letterSpacing: 0.7 }),
   figureLarge: defineVariant(fonts.display, 36, 42),
   figure: defineVariant(fonts.display, 24, 30),
   figureSmall: defineVariant(fonts.display, 18, 22),
   wordmark: defineVariant(fonts.wordmark, 19, 26, { letterSpacing: 1 }),
   wordmarkLarge: defineVariant(fonts.wordmark, 28, 36, { letterSpacing: 1 }),
 
-  headingLarge: defineVariant(fonts.semibold, 23, 30),
+  headingLarge: defineVariant(fonts.semibold, 22, 28),
   heading: defineVariant(fonts.semibold, 18, 24),
+  teamName: defineVariant(fonts.semibold, 16, 20),
   label: defineVariant(fonts.semibold, 15, 20),
   labelSmall: defineVariant(fonts.semibold, 14, 19),
+  playerName: defineVariant(fonts.regular, 15, 18),
   body: defineVariant(fonts.regular, 14, 19),
   caption: defineVariant(fonts.regular, 13, 18),
-  overline: defineVariant(fonts.semibold, 12, 16, createCapitals(1.4)),
+  overline: defineVariant(fonts.semibold, 12, 16, { letterSpacing: 1.4 }),
+  detail: defineVariant(fonts.semibold, 12, 16),
   tag: defineVariant(fonts.semibold, 11, 14),
 });
 

@@ -27,8 +27,8 @@ test('check 5: ratings 10 to 5 give 23 and 22, gap 1, Balanced', async () => {
   await makeTeams({ randomness: 0 });
 
   expect(listTeamStrengths()).toEqual([22, 23]);
-  expect(screen.getByText('Gap 1 · 4.4%')).toBeOnTheScreen();
-  expect(screen.getByText('Balanced')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Gap 1 · 4.4%')).toBeOnTheScreen();
+  expect(screen.getByText('BALANCED')).toBeOnTheScreen();
 });
 
 test('check 5: ratings with an even sum give 22 each, gap 0, Balanced', async () => {
@@ -37,8 +37,8 @@ test('check 5: ratings with an even sum give 22 each, gap 0, Balanced', async ()
   await makeTeams({ randomness: 0 });
 
   expect(listTeamStrengths()).toEqual([22, 22]);
-  expect(screen.getByText('Gap 0 · 0%')).toBeOnTheScreen();
-  expect(screen.getByText('Balanced')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Gap 0 · 0%')).toBeOnTheScreen();
+  expect(screen.getByText('BALANCED')).toBeOnTheScreen();
 });
 
 test('check 6: shuffling twice at 0% gives identical teams', async () => {

@@ -5,7 +5,7 @@ import { addPlayer } from '../userSteps.js';
 test('check 1: a fresh install shows the empty state with Make teams disabled', async () => {
   await renderApp();
 
-  expect(screen.getByText('No players yet')).toBeOnTheScreen();
+  expect(screen.getByText('NO PLAYERS YET')).toBeOnTheScreen();
   expect(getControl('Add player')).toBeEnabled();
   expect(getControl('Import JSON')).toBeEnabled();
   expect(getControl('Make teams')).toBeDisabled();

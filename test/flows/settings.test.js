@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createPlayers } from '../createPlayers.js';
 import { createFakeServices, createFakeStorage } from '../fakeServices.js';
+import playerFileVersion1 from '../fixtures/playerFileVersion1.json';
 import {
   advanceTime,
   dragSlider,
@@ -62,6 +63,12 @@ describe('defaults', () => {
     expect(storage.listWrittenKeys()).toEqual(['settings']);
     expect(storage.readValue('settings').defaultRandomness).toBe(40);
   });
+});
+
+test('says what the image holds without ratings', async () => {
+  await renderSettings();
+
+  expect(screen.getByText('When off, the image has names and team strengths')).toBeOnTheScreen();
 });
 
 test('shows the app version', async () => {
@@ -126,13 +133,15 @@ describe('export', () => {
 describe('import', () => {
   const fileText = JSON.stringify([
     { id: 'p0', name: 'Renamed', rating: 9 },
-    { name: 'P1', rating: 7.3 },
+    { id: 'other', name: 'P1', rating: 7.3, position: 'CB' },
     { name: 'Sam K', rating: 12 },
   ]);
 
   test.each([
     ['the counts', '1 new, 1 updated, 1 invalid'],
     ['why an entry is invalid', 'Entry 3, “Sam K”, is skipped: rating 12 is outside 1–10.'],
+    ['what Merge would change', 'P0 → Renamed, 8 → 9'],
+    ['the ignored keys', /^Ignored: “position”\. Levelkick reads id, name/],
     ['that ratings were rounded', '1 rating rounded to the nearest half point.'],
     ['that a name is in use', /^1 new player with a name already in your roster/],
   ])('previews %s', async (_, expectedText) => {
@@ -160,6 +169,49 @@ describe('import', () => {
 
     expect(getControl('Merge')).toBeDisabled();
     expect(getControl('Replace')).toBeDisabled();
+  });
+
+  test('offers only Merge to an empty roster', async () => {
+    await pickFile(await renderSettings({}), fileText);
+
+    expect(screen.queryByRole('button', { name: 'Replace' })).toBeNull();
+  });
+
+  test('updates by name when a file without ids is imported again', async () => {
+    const services = await renderSettings({});
+    const text = '[{"name":"Ana","rating":5,"is_goalkeeper":true}]';
+    await pickFile(services, text);
+    await press('Merge');
+
+    await pickFile(services, text);
+    await press('Merge');
+
+    expect(services.storage.readValue('players')).toMatchObject([
+      { name: 'Ana', isGoalkeeper: true },
+    ]);
+  });
+
+  test('opens a CSV file as a pasted list', async () => {
+    await pickFile(await renderSettings(), 'name,rating\nAna,7\nBen,6');
+
+    await press('Open as a list');
+
+    expect(getControl('Check 2 names')).toBeEnabled();
+  });
+
+  test('names binary content as the cause for a picture', async () => {
+    await pickFile(await renderSettings(), '\x89PNG\r\n\x1a\n\0\0\0\rIHDR');
+
+    expect(screen.getByText(/^It is not a text file/)).toBeOnTheScreen();
+  });
+
+  test('restores a version 1 export whole', async () => {
+    const services = await renderSettings({});
+
+    await pickFile(services, JSON.stringify(playerFileVersion1));
+    await press('Merge');
+
+    expect(services.storage.readValue('players')).toMatchObject(playerFileVersion1.players);
   });
 
   test('shows nothing when the picker is cancelled', async () => {

@@ -44,7 +44,7 @@ test('names the file by date, never by the title', async () => {
 
   await shareImage();
 
-  expect(captureView.mock.lastCall[1]).toMatch(/^levelkick-teams-2027-01-0\d\.png$/);
+  expect(captureView.mock.lastCall[1]).toMatch(/^levelkick-teams-2027-01-10\.png$/);
 });
 
 test.each(['captureView', 'shareFile'])('offers a working Retry when %s rejects', async (name) => {
@@ -68,4 +68,58 @@ test('is busy only for a while when the share sheet never settles', async () => 
   await advanceTime(2000);
 
   expect(getControl('Share image')).toBeEnabled();
+});
+
+test.each([
+  ['Thursday night', 'Thursday night'],
+  ['', 'Team 1 v Team 2'],
+])('with the title %j, the image is headed %j', async (title, expectedHeading) => {
+  await renderTeams({ ...setup, title });
+
+  expect((await shareImage()).texts[0]).toBe(expectedHeading);
+});
+
+test('the image has no date', async () => {
+  await renderTeams(setup);
+
+  expect((await shareImage()).texts.join()).not.toMatch(/Jan|match day/i);
+});
+
+test('the image of unequal teams compares averages, and gives sizes and totals', async () => {
+  await renderTeams(
+    createFixedSetup([
+      [6, 6, 7],
+      [6, 6.5],
+    ]),
+  );
+
+  expect((await shareImage()).texts).toEqual(
+    expect.arrayContaining([
+      '3 v 2 · compared per player',
+      '6.3',
+      '3 players · Total 19',
+      '2 players · Total 12.5',
+    ]),
+  );
+});
+
+test('the image of uneven sides says so, with the sizes', async () => {
+  await renderTeams(
+    createFixedSetup([
+      [5, 5, 5, 5],
+      [5, 5],
+    ]),
+  );
+
+  expect((await shareImage()).texts).toEqual(expect.arrayContaining(['UNEVEN SIDES', '4 v 2']));
+});
+
+test('a failed capture is logged with its cause', async () => {
+  const { captureView, logError } = await renderTeams(setup);
+  const error = new Error('view has no size');
+  captureView.mockRejectedValueOnce(error);
+
+  await shareImage();
+
+  expect(logError).toHaveBeenCalledWith('Sharing image/png', error);
 });

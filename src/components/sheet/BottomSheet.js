@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { colors } from '../../theme/colors.js';
 import { ActionButton } from '../ActionButton.js';
 import { AppText } from '../AppText.js';
@@ -13,11 +13,13 @@ function Confirmation({
   cancelLabel = 'Cancel',
   onConfirm,
   onCancel,
+  errorMessage,
 }) {
   useAnnouncement(`${title} ${message}`);
   return (
     <SheetLayout
       title={title}
+      errorMessage={errorMessage}
       onClose={onCancel}
       footer={
         <>
@@ -31,12 +33,26 @@ function Confirmation({
   );
 }
 
+/** Keeps showing its last children while isFrozen, when the data behind them has changed. */
+const FreezableContent = memo(
+  function Content({ children }) {
+    return children;
+  },
+  (previousProps, { isFrozen }) => isFrozen,
+);
+
 /**
- * The app's one sheet. `sheet` comes from useSheet. `confirmation`, when set, replaces the content:
- * { title, message, confirmLabel, onConfirm, onCancel }. With hasUnsavedInput, closing asks first.
- * Other props go to SheetLayout.
+ * The app's one sheet. `sheet` is its controller, with the errorMessage to show. `confirmation`,
+ * when set, replaces the content: { title, message, confirmLabel, onConfirm, onCancel }. With
+ * hasUnsavedInput, closing asks first. Other props go to SheetLayout.
  */
-export function BottomSheet({ sheet, confirmation, hasUnsavedInput, onShow, ...layoutProps }) {
+export function BottomSheet({
+  sheet,
+  confirmation,
+  hasUnsavedInput,
+  initialFocusRef,
+  ...layoutProps
+}) {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const discardConfirmation = {
     title: 'Discard changes?',
@@ -52,15 +68,18 @@ export function BottomSheet({ sheet, confirmation, hasUnsavedInput, onShow, ...l
   return (
     <SheetModal
       sheet={sheet}
-      onShow={onShow}
+      initialFocusRef={initialFocusRef}
+      isFullHeight={layoutProps.hasOwnList && !activeConfirmation}
       onBack={activeConfirmation?.onCancel ?? layoutProps.onBack ?? requestClose}
       onBackdropPress={activeConfirmation?.onCancel ?? requestClose}
     >
-      {activeConfirmation ? (
-        <Confirmation {...activeConfirmation} />
-      ) : (
-        <SheetLayout onClose={requestClose} {...layoutProps} />
-      )}
+      <FreezableContent isFrozen={sheet.phase !== 'open'}>
+        {activeConfirmation ? (
+          <Confirmation errorMessage={sheet.errorMessage} {...activeConfirmation} />
+        ) : (
+          <SheetLayout errorMessage={sheet.errorMessage} onClose={requestClose} {...layoutProps} />
+        )}
+      </FreezableContent>
     </SheetModal>
   );
 }

@@ -1,9 +1,7 @@
 import { BottomSheet } from './BottomSheet.js';
-import { useSheet } from './useSheet.js';
 
 /** A sheet that only asks for confirmation: title, message and confirmLabel. */
-export function ConfirmationSheet({ onConfirm, onClosed, ...text }) {
-  const sheet = useSheet(onClosed);
+export function ConfirmationSheet({ sheet, onConfirm, ...text }) {
   const confirmation = {
     ...text,
     onConfirm: () => sheet.close(onConfirm),

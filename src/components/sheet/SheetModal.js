@@ -3,6 +3,8 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors.js';
 import { radii, spacing } from '../../theme/layout.js';
+import { useTapGuard } from '../tapGuard.js';
+import { useInitialFocus } from './useInitialFocus.js';
 
 const TRANSPARENT = { opacity: 0 };
 const OPAQUE = { opacity: 1 };
@@ -19,7 +21,16 @@ const EXIT = {
 };
 
 /** The window of a BottomSheet: backdrop, motion, keyboard avoidance and safe areas. */
-export function SheetModal({ sheet, onShow, onBack, onBackdropPress, children }) {
+export function SheetModal({
+  sheet,
+  initialFocusRef,
+  isFullHeight,
+  onBack,
+  onBackdropPress,
+  children,
+}) {
+  const tapGuard = useTapGuard();
+  const onShow = useInitialFocus(initialFocusRef, sheet);
   const insets = useSafeAreaInsets();
   const isOpen = sheet.phase === 'open';
   const createAnimation = (part) => ({
@@ -28,6 +39,12 @@ export function SheetModal({ sheet, onShow, onBack, onBackdropPress, children })
     animationTimingFunction: 'ease-out',
     animationFillMode: 'both',
   });
+
+  function handleBackdropPress() {
+    if (tapGuard.getState().isActive) return;
+    tapGuard.activateGuard();
+    onBackdropPress();
+  }
 
   return (
     <Modal
@@ -47,7 +64,7 @@ export function SheetModal({ sheet, onShow, onBack, onBackdropPress, children })
           accessible={false}
           tabIndex={-1}
           testID="sheet-backdrop"
-          onPress={onBackdropPress}
+          onPress={handleBackdropPress}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
@@ -61,6 +78,7 @@ export function SheetModal({ sheet, onShow, onBack, onBackdropPress, children })
           onAccessibilityEscape={onBack}
           style={[
             styles.panel,
+            isFullHeight && styles.fullHeight,
             !isOpen && styles.inert,
             { paddingBottom: insets.bottom },
             createAnimation('panel'),
@@ -84,6 +102,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  // A second tap on Save must reach neither the panel nor the backdrop while the sheet slides out.
+  fullHeight: { flexGrow: 1 },
   inert: { pointerEvents: 'none' },
 });

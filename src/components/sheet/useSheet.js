@@ -5,12 +5,12 @@ import { useMotionDuration } from '../useMotionDuration.js';
 
 /**
  * Returns the controller of a BottomSheet, which is open from the moment it mounts.
- * close(followUp) slides it out, calls onClosed, which unmounts it, and then followUp. iOS drops a
- * share sheet, picker or Modal presented before the previous Modal is gone, so those are followUps.
+ * close(afterCloseCallback) slides it out, calls onClosed, which unmounts it, and then the
+ * callback. iOS drops a share sheet, picker or Modal that is presented any earlier.
  */
 export function useSheet(onClosed) {
   const [phase, setPhase] = useState('open'); // then 'closing', then 'hidden'
-  const followUpRef = useRef(null);
+  const afterCloseCallbackRef = useRef(null);
   const duration = useMotionDuration(durations.medium);
 
   // KeyboardAvoidingView learns of a keyboard only when it opens, so none may be open already.
@@ -19,7 +19,7 @@ export function useSheet(onClosed) {
 
   function finishClosing() {
     onClosed();
-    followUpRef.current?.();
+    afterCloseCallbackRef.current?.();
   }
 
   // Android has no onDismiss, and removes the Modal's window when the Modal unmounts.
@@ -33,9 +33,9 @@ export function useSheet(onClosed) {
     return () => clearTimeout(timeout);
   }, [phase, duration]);
 
-  function close(followUp) {
+  function close(afterCloseCallback) {
     if (phase !== 'open') return;
-    followUpRef.current = followUp;
+    afterCloseCallbackRef.current = afterCloseCallback;
     Keyboard.dismiss();
     setPhase('closing');
   }

@@ -12,17 +12,16 @@ function listCandidateTeams(setup, player) {
   return player.isGoalkeeper && openTeams.length > 0 ? openTeams : smallestTeams;
 }
 
-/** Adds `player`, who is not in the setup, to the candidate team that leaves the smallest gap. */
+/** Adds `player`, who is not in the setup, to the weakest candidate team, and moves nobody else. */
 export function addLatePlayer(setup, player) {
   const players = [...setup.players, createSnapshot(player)];
   validateMatchSize(players.length);
 
-  const bestSetup = listCandidateTeams(setup, player)
-    .map((team) => assignToTeam(setup.teams, player.id, team.index))
-    .map((teams) => updateSplit(setup, { players, teams }))
-    .reduce((best, candidate) => (candidate.gap < best.gap ? candidate : best));
-  validateTeams(bestSetup.teams);
-  return bestSetup;
+  const weakestTeam = listCandidateTeams(setup, player).reduce((weakest, team) =>
+    team.strength < weakest.strength ? team : weakest,
+  );
+  const teams = assignToTeam(setup.teams, player.id, weakestTeam.index);
+  return updateSplit(setup, { players, teams });
 }
 
 /** Removes a player from the setup and moves nobody else. */

@@ -3,7 +3,7 @@ import { countGoalkeepers } from '../players/roster.js';
 import { compareNames } from '../players/sortPlayers.js';
 import { getTeamPlayers } from './setup.js';
 
-const MAX_PITCH_TEAM_SIZE = 14;
+export const MAX_PITCH_TEAM_SIZE = 14;
 
 const compareRatings = (first, second) => second.rating - first.rating;
 
@@ -14,36 +14,41 @@ function findStartingGoalkeeper(players) {
     .sort((first, second) => second.isLocked - first.isLocked || compareRatings(first, second))[0];
 }
 
+/** Returns the balance of a setup, and for each team its name, color and figures. */
+export function summarizeTeams(setup) {
+  const teamPlayers = getTeamPlayers(setup);
+  const balance = calculateBalance(teamPlayers);
+  const summaries = setup.teams.map(({ index, name, color }) => ({
+    index,
+    name,
+    color,
+    playerCount: balance.sizes[index],
+    goalkeeperCount: countGoalkeepers(teamPlayers[index]),
+    total: balance.totals[index],
+    average: balance.totals[index] / balance.sizes[index],
+  }));
+  return { balance, summaries };
+}
+
 /**
- * Returns what the screen and the image show of a setup: its balance, and for each team its
- * figures, goalkeeper and other players. Without isRanked, the players are in alphabetical order,
- * which reveals no ratings.
+ * Returns the balance, and each team's summary with its `goalkeeper` and fieldPlayers, spare
+ * goalkeepers included. Without isRanked, those are in alphabetical order, which reveals no ratings.
  */
 export function createLineups(setup, { isRanked }) {
   const teamPlayers = getTeamPlayers(setup);
-  const balance = calculateBalance(teamPlayers);
-  const largestSize = Math.max(...teamPlayers.map((players) => players.length));
+  const { balance, summaries } = summarizeTeams(setup);
+  const comparePlayers = (first, second) =>
+    (isRanked && compareRatings(first, second)) || compareNames(first, second);
 
-  const lineups = setup.teams.map(({ index, name, color, lockedIds }) => {
+  const lineups = summaries.map((summary, index) => {
     const players = teamPlayers[index]
-      .map((player) => ({ ...player, isLocked: lockedIds.includes(player.id) }))
-      .sort(
-        (first, second) =>
-          (isRanked && compareRatings(first, second)) || compareNames(first, second),
-      );
+      .map((player) => ({ ...player, isLocked: setup.teams[index].lockedIds.includes(player.id) }))
+      .sort(comparePlayers);
     const goalkeeper = findStartingGoalkeeper(players);
     return {
-      index,
-      name,
-      color,
+      ...summary,
       goalkeeper,
       fieldPlayers: players.filter((player) => player !== goalkeeper),
-      playerCount: players.length,
-      goalkeeperCount: countGoalkeepers(players),
-      total: balance.totals[index],
-      average: balance.totals[index] / players.length,
-      adjustedStrength: balance.adjustedStrengths[index],
-      isSmallerTeam: players.length < largestSize,
     };
   });
   return { balance, lineups };

@@ -9,48 +9,52 @@ import {
 } from './setup.js';
 import { calculateSizeSpread, validateLocks } from './setupRules.js';
 
-/** Returns the player of the team at teamIndex, of the same role if any, who leaves the least gap. */
-function findExchangePartner(setup, playerId, teamIndex) {
-  const { isGoalkeeper } = findPlayer(setup, playerId);
-  const partners = listSwapOptions(setup, playerId)
-    .filter(({ team }) => team.index === teamIndex)
-    .map(({ partner }) => partner);
-  return partners.find((partner) => partner.isGoalkeeper === isGoalkeeper) ?? partners[0] ?? null;
+function countTeamGoalkeepers(setup, playerId) {
+  return countGoalkeepers(getTeamPlayers(setup)[findTeamOfPlayer(setup, playerId).index]);
 }
 
-function lockInPlace(setup, playerId) {
+/** Returns the player who goes the other way when playerId joins the team at teamIndex, or null. */
+function findSwapPartner(setup, playerId, teamIndex) {
+  const partner = listSwapOptions(setup, playerId).find(
+    ({ team }) => team.index === teamIndex,
+  )?.partner;
+  const isOnlyGoalkeeper =
+    findPlayer(setup, playerId).isGoalkeeper && countTeamGoalkeepers(setup, playerId) === 1;
+  const sizeSpread = calculateSizeSpread(assignToTeam(setup.teams, playerId, teamIndex));
+  const needsSwap = sizeSpread > 1 || (isOnlyGoalkeeper && partner?.isGoalkeeper);
+  return needsSwap && partner ? partner : null;
+}
+
+function lockToOwnTeam(setup, playerId) {
   const teamIndex = findTeamOfPlayer(setup, playerId).index;
   const teams = assignToTeam(setup.teams, playerId, teamIndex, { isLocked: true });
 
   // A lock only removes splits, so a proved minimum stays one. The exception is a lock on one of
   // several goalkeepers in a team: it changes who fills the slots, which allows new splits.
   const changesSlots =
-    findPlayer(setup, playerId).isGoalkeeper &&
-    countGoalkeepers(getTeamPlayers(setup)[teamIndex]) > 1;
+    findPlayer(setup, playerId).isGoalkeeper && countTeamGoalkeepers(setup, playerId) > 1;
   return updateSplit(setup, { teams, isMinimumGap: setup.isMinimumGap && !changesSlots });
 }
 
 /**
  * Locks a player to the team at teamIndex, moving the player there if needed. When that would
- * leave sizes more than 1 apart, exchangedPlayer goes the other way.
- * Returns { setup, exchangedPlayer }.
+ * leave sizes more than 1 apart, or a team without the goalkeeper that the other can give it,
+ * swappedPlayer goes the other way. Returns { setup, swappedPlayer }.
  */
 export function lockPlayer(setup, playerId, teamIndex) {
-  const movedTeams = assignToTeam(setup.teams, playerId, teamIndex, { isLocked: true });
-  validateLocks(movedTeams, teamIndex);
+  validateLocks(assignToTeam(setup.teams, playerId, teamIndex, { isLocked: true }), teamIndex);
 
-  const lockedSetup = lockInPlace(setup, playerId);
+  const lockedSetup = lockToOwnTeam(setup, playerId);
   if (findTeamOfPlayer(setup, playerId).index === teamIndex) {
-    return { setup: lockedSetup, exchangedPlayer: null };
+    return { setup: lockedSetup, swappedPlayer: null };
   }
 
-  const exchangedPlayer =
-    calculateSizeSpread(movedTeams) > 1 ? findExchangePartner(setup, playerId, teamIndex) : null;
+  const swappedPlayer = findSwapPartner(setup, playerId, teamIndex);
   return {
-    setup: exchangedPlayer
-      ? swapPlayers(lockedSetup, playerId, exchangedPlayer.id)
+    setup: swappedPlayer
+      ? swapPlayers(lockedSetup, playerId, swappedPlayer.id)
       : movePlayer(lockedSetup, playerId, teamIndex),
-    exchangedPlayer,
+    swappedPlayer,
   };
 }
 

@@ -6,10 +6,9 @@ export function createFormatName(teamSize) {
   return `${teamSize}v${teamSize}`;
 }
 
-/** Returns the preset closest to the selection's team size, the smaller one on a tie. */
-export function findNearestPresetSize(playerCount, teamCount) {
-  const getDistance = (presetSize) => Math.abs(presetSize - playerCount / teamCount);
-  return PRESET_TEAM_SIZES.reduce((nearest, presetSize) =>
-    getDistance(presetSize) < getDistance(nearest) ? presetSize : nearest,
-  );
+/** Returns { teamSize, isCustom } for the size of the smallest team, within the custom range. */
+export function createDefaultFormat(playerCount, teamCount) {
+  const realSize = Math.floor(playerCount / teamCount);
+  const teamSize = Math.min(Math.max(realSize, MIN_CUSTOM_TEAM_SIZE), MAX_CUSTOM_TEAM_SIZE);
+  return { teamSize, isCustom: !PRESET_TEAM_SIZES.includes(teamSize) };
 }

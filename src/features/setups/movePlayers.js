@@ -1,10 +1,9 @@
-import { calculateGap, sumRatings } from '../balancing/strength.js';
 import { RuleError } from '../RuleError.js';
+import { createEditPreview, listUnlockedPlayers } from './previewEdits.js';
 import {
   assignToTeam,
   findPlayer,
   findTeamOfPlayer,
-  getTeamPlayers,
   isPlayerLocked,
   updateSplit,
 } from './setup.js';
@@ -29,7 +28,7 @@ export function movePlayer(setup, playerId, teamIndex) {
   return updateSplit(setup, { teams });
 }
 
-/** Exchanges a player with partnerId, an unlocked player of another team. A lock moves along. */
+/** Swaps a player with partnerId, an unlocked player of another team. A lock moves along. */
 export function swapPlayers(setup, playerId, partnerId) {
   const sourceIndex = findTeamOfPlayer(setup, playerId).index;
   const targetIndex = findTeamOfPlayer(setup, partnerId).index;
@@ -40,27 +39,24 @@ export function swapPlayers(setup, playerId, partnerId) {
   return updateSplit(setup, { teams });
 }
 
-/** Returns { partner, team, gap } for each unlocked player of another team, smallest gap first. */
+/**
+ * Returns { partner, team, gap, teamLosingGoalkeeper } for each unlocked player of another team.
+ * Those of the player's role come first, then those whose swap costs no team its last goalkeeper,
+ * each by smallest gap.
+ */
 export function listSwapOptions(setup, playerId) {
   const player = findPlayer(setup, playerId);
-  const sourceIndex = findTeamOfPlayer(setup, playerId).index;
-  const teamPlayers = getTeamPlayers(setup);
-  const totals = teamPlayers.map(sumRatings);
-  const sizes = teamPlayers.map((players) => players.length);
+  const previewEdit = createEditPreview(setup);
+  const hasOtherRole = ({ partner }) => partner.isGoalkeeper !== player.isGoalkeeper;
+  const costsGoalkeeper = (option) => option.teamLosingGoalkeeper !== undefined;
 
-  function createOption(team, partner) {
-    const swappedTotals = [...totals];
-    swappedTotals[sourceIndex] += partner.rating - player.rating;
-    swappedTotals[team.index] -= partner.rating - player.rating;
-    return { partner, team, gap: calculateGap(swappedTotals, sizes, Math.max(...sizes)) };
-  }
-
-  return setup.teams
-    .filter((team) => team.index !== sourceIndex)
-    .flatMap((team) =>
-      teamPlayers[team.index]
-        .filter((partner) => !team.lockedIds.includes(partner.id))
-        .map((partner) => createOption(team, partner)),
-    )
-    .sort((first, second) => first.gap - second.gap);
+  return listUnlockedPlayers(setup)
+    .filter(({ team }) => !team.playerIds.includes(playerId))
+    .map(({ player: partner, team }) => ({ partner, team, ...previewEdit(player, team, partner) }))
+    .sort(
+      (first, second) =>
+        hasOtherRole(first) - hasOtherRole(second) ||
+        costsGoalkeeper(first) - costsGoalkeeper(second) ||
+        first.gap - second.gap,
+    );
 }

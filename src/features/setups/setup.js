@@ -19,6 +19,17 @@ export function getSplit(setup) {
   return setup.teams.map((team) => team.playerIds);
 }
 
+export function calculateSetupBalance(setup) {
+  return calculateBalance(getTeamPlayers(setup));
+}
+
+/** Returns the ids of the players of `setup` who are in another team, or none, in previousSetup. */
+export function listMovedPlayerIds(previousSetup, setup) {
+  return setup.teams.flatMap(({ index, playerIds }) =>
+    playerIds.filter((id) => !previousSetup.teams[index].playerIds.includes(id)),
+  );
+}
+
 export function findPlayer(setup, playerId) {
   return setup.players.find((player) => player.id === playerId);
 }
@@ -41,7 +52,7 @@ export function hasLocks(setup) {
  */
 export function updateSplit(setup, changes) {
   const changedSetup = { ...setup, isMinimumGap: false, ...changes };
-  const { totals, gap, label } = calculateBalance(getTeamPlayers(changedSetup));
+  const { totals, gap, label } = calculateSetupBalance(changedSetup);
   return {
     ...changedSetup,
     teams: changedSetup.teams.map((team) => ({ ...team, strength: totals[team.index] })),

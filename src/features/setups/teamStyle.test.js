@@ -17,3 +17,22 @@ test('gives an added team a color that no kept team has', () => {
 
   expect(createTeamStyles(3, previousTeams)[2]).toEqual({ name: 'Team 3', color: TEAM_COLORS.Red });
 });
+
+test.each([
+  [
+    ['Reds', 'Blues', 'reds'],
+    ['Reds', 'Blues', 'Team 3'],
+  ],
+  [
+    ['Team 2', null],
+    ['Team 1', 'Team 2'],
+  ],
+  [
+    ['Team 3', 'Reds', 'Reds'],
+    ['Team 1', 'Reds', 'Team 3'],
+  ],
+])('resolves the remembered names %j to %j', (names, expectedNames) => {
+  const styles = names.map((name) => name && { name, color: TEAM_COLORS.Lime });
+
+  expect(createTeamStyles(names.length, styles).map(({ name }) => name)).toEqual(expectedNames);
+});

@@ -14,19 +14,19 @@ const OPTIONS = [
 ];
 const CUSTOM_RANGE = { min: MIN_CUSTOM_TEAM_SIZE, max: MAX_CUSTOM_TEAM_SIZE, step: 1 };
 
-/** `value` is { teamSize, isCustom }. Custom starts at the size nearest to selectedTeamSize. */
-export function FormatField({ value, selectedTeamSize, onChange }) {
+/** `value` is { teamSize, isCustom }. Custom starts at defaultTeamSize. */
+export function FormatField({ value, defaultTeamSize, onChange }) {
   function selectOption(option) {
     const isCustom = option === CUSTOM;
-    const customSize = Math.min(Math.max(selectedTeamSize, CUSTOM_RANGE.min), CUSTOM_RANGE.max);
     if (!isCustom || !value.isCustom)
-      onChange({ teamSize: isCustom ? customSize : option, isCustom });
+      onChange({ teamSize: isCustom ? defaultTeamSize : option, isCustom });
   }
 
   return (
     <>
       <SegmentedControl
         label="Format"
+        hint="Only a label: everyone selected plays."
         options={OPTIONS}
         value={value.isCustom ? CUSTOM : value.teamSize}
         onChange={selectOption}

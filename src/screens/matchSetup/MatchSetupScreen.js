@@ -1,87 +1,100 @@
-import { useState } from 'react';
 import { ActionButton } from '../../components/ActionButton.js';
 import { Card } from '../../components/Card.js';
 import { Notice } from '../../components/Notice.js';
+import { NoticeArea } from '../../components/NoticeArea.js';
 import { ScreenScrollView } from '../../components/ScreenFrame.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { Row } from '../../components/Stack.js';
-import { useScreenSize } from '../../components/useScreenSize.js';
 import { countGoalkeepers, getAvailablePlayers } from '../../features/players/roster.js';
-import { createFormatName, findNearestPresetSize } from '../../features/setups/matchFormat.js';
+import { createDefaultFormat, createFormatName } from '../../features/setups/matchFormat.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { useActions, useAppState } from '../../store/StoreContext.js';
 import { AppScreen } from '../shared/AppScreen.js';
 import { formatInteger } from '../shared/format.js';
+import { useOverlays } from '../shared/OverlayContext.js';
 import { RandomnessField } from '../shared/RandomnessField.js';
-import { attemptAction } from '../shared/ruleMessages.js';
 import { TeamCountField } from '../shared/TeamCountField.js';
-import { useSnackbar } from '../shared/useSnackbar.js';
-import { FigureTile } from './FigureTile.js';
 import { FormatField } from './FormatField.js';
-import { describeBlocker, formatSplit, listMatchNotices } from './matchMessages.js';
+import { describeSelectionError, formatSplit, listMatchNotices } from './matchMessages.js';
+import { StatTile } from './StatTile.js';
 
 export function MatchSetupScreen({ navigation }) {
   const { playHaptic } = useServices();
-  const { isShort } = useScreenSize();
-  const { generateSetup } = useActions();
+  const { generateSetup, updateMatchChoices } = useActions();
+  const { attemptAction } = useOverlays();
   const settings = useAppState((state) => state.settings);
+  const choices = useAppState((state) => state.matchChoices);
   const players = getAvailablePlayers(useAppState((state) => state.players));
-  const [message, showMessage] = useSnackbar();
-  const [teamCount, setTeamCount] = useState(settings.defaultTeamCount);
-  const [randomness, setRandomness] = useState(settings.defaultRandomness);
-  const [chosenFormat, setChosenFormat] = useState(null);
 
   const playerCount = players.length;
   const goalkeeperCount = countGoalkeepers(players);
-  const format = chosenFormat ?? { teamSize: findNearestPresetSize(playerCount, teamCount) };
-  const blocker = describeBlocker(playerCount, teamCount);
-  const notices = blocker ? [] : listMatchNotices(playerCount, goalkeeperCount, teamCount);
-  const noticeElements = notices.map((notice) => <Notice key={notice.message} {...notice} />);
+  const teamCount = choices.teamCount ?? settings.defaultTeamCount;
+  const randomness = choices.randomness ?? settings.defaultRandomness;
+  const defaultFormat = createDefaultFormat(playerCount, teamCount);
+  const format = choices.format ?? defaultFormat;
+  const selectionError = describeSelectionError(playerCount, teamCount);
+  const notices = selectionError
+    ? [{ message: selectionError }]
+    : listMatchNotices(playerCount, goalkeeperCount, teamCount);
 
-  function generate() {
-    // A second tap during the transition would replace the teams that Undo restores.
-    if (!navigation.isFocused()) return;
+  function generateAndOpenTeams() {
     attemptAction(() => {
-      generateSetup({ teamCount, randomness, format: createFormatName(format.teamSize) });
+      const { isRepeat } = generateSetup({
+        teamCount,
+        randomness,
+        format: createFormatName(format.teamSize),
+      });
       playHaptic();
-      navigation.navigate('Teams');
-    }, showMessage);
+      navigation.navigate('Teams', { isRepeat });
+    });
   }
 
   return (
     <AppScreen
-      message={message}
       header={<ScreenHeader title="Match setup" onBack={navigation.goBack} />}
       footer={
         <>
-          {blocker && <Notice message={blocker} />}
-          <ActionButton label="Generate" isDisabled={blocker !== null} onPress={generate} />
+          {notices.length > 0 && (
+            <NoticeArea>
+              {notices.map((notice) => (
+                <Notice key={notice.message} {...notice} />
+              ))}
+            </NoticeArea>
+          )}
+          <ActionButton
+            label="Generate"
+            isDisabled={selectionError !== null}
+            onPress={generateAndOpenTeams}
+          />
         </>
       }
     >
       <ScreenScrollView>
         <Row>
-          <FigureTile label="Players" value={formatInteger(playerCount)} />
-          <FigureTile
-            label={goalkeeperCount === 1 ? 'Keeper' : 'Keepers'}
-            value={goalkeeperCount}
+          <StatTile label="Players" value={formatInteger(playerCount)} />
+          <StatTile label={goalkeeperCount === 1 ? 'Keeper' : 'Keepers'} value={goalkeeperCount} />
+          <StatTile
+            label="Split"
+            value={selectionError ? '–' : formatSplit(playerCount, teamCount)}
           />
-          <FigureTile label="Split" value={blocker ? '–' : formatSplit(playerCount, teamCount)} />
         </Row>
         <Card gap="lg">
-          <TeamCountField value={teamCount} onChange={setTeamCount} />
+          <TeamCountField
+            value={teamCount}
+            onChange={(value) => updateMatchChoices({ teamCount: value })}
+          />
           <FormatField
             value={format}
-            selectedTeamSize={Math.floor(playerCount / teamCount)}
-            onChange={setChosenFormat}
+            defaultTeamSize={defaultFormat.teamSize}
+            onChange={(value) => updateMatchChoices({ format: value })}
           />
         </Card>
-        {/* On a short screen, the last item is out of sight until the user scrolls. */}
-        {isShort && noticeElements}
         <Card>
-          <RandomnessField value={randomness} onChange={setRandomness} />
+          <RandomnessField
+            value={randomness}
+            onChange={(value) => updateMatchChoices({ randomness: value })}
+          />
         </Card>
-        {!isShort && noticeElements}
       </ScreenScrollView>
     </AppScreen>
   );

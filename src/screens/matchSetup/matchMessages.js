@@ -18,7 +18,7 @@ export function formatSplit(playerCount, teamCount) {
 }
 
 /** Returns why teams cannot be generated, or null when they can. */
-export function describeBlocker(playerCount, teamCount) {
+export function describeSelectionError(playerCount, teamCount) {
   const missingCount = teamCount * MIN_TEAM_SIZE - playerCount;
   if (missingCount > 0) {
     return `Select ${formatCount(missingCount, 'more player')}. Each team needs at least ${MIN_TEAM_SIZE} players.`;

@@ -1,19 +1,25 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/ActionButton.js';
-import { AppText, Caption } from '../../components/AppText.js';
-import { ErrorNotice, Notice } from '../../components/Notice.js';
+import { AppText, Caption, Overline } from '../../components/AppText.js';
+import { Notice } from '../../components/Notice.js';
 import { BottomSheet } from '../../components/sheet/BottomSheet.js';
-import { useSheet } from '../../components/sheet/useSheet.js';
-import { Column } from '../../components/Stack.js';
-import { TextButton } from '../../components/TextButton.js';
+import { Column, Row } from '../../components/Stack.js';
 import { summarizeMerge } from '../../features/playerFile/mergePlayers.js';
+import { selectShowsRatings } from '../../store/selectors.js';
 import { useActions, useAppState } from '../../store/StoreContext.js';
 import { colors } from '../../theme/colors.js';
 import { formatCount, formatInteger } from '../shared/format.js';
-import { attemptAction } from '../shared/ruleMessages.js';
-import { describeInvalidEntry, describeMerge, listImportNotes } from './importMessages.js';
+import { useOverlays } from '../shared/OverlayContext.js';
+import { PagedList } from '../shared/PagedList.js';
+import {
+  describeChange,
+  describeInvalidEntry,
+  describeMerge,
+  listImportNotes,
+} from './importMessages.js';
 
-const INVALID_ENTRY_PAGE_SIZE = 10;
+const PAGE_SIZE = 10;
 
 function Count({ count, label, color }) {
   return (
@@ -23,54 +29,55 @@ function Count({ count, label, color }) {
   );
 }
 
-function InvalidEntryList({ entries }) {
-  const [shownCount, setShownCount] = useState(INVALID_ENTRY_PAGE_SIZE);
+function ChangeList({ changes }) {
+  const showsRatings = useAppState(selectShowsRatings);
+  if (changes.length === 0) return null;
+  const renderChange = (change) => (
+    <AppText key={change.previous.id}>{describeChange(change, showsRatings)}</AppText>
+  );
   return (
-    <>
-      {entries.slice(0, shownCount).map((entry) => (
-        <Notice key={entry.index} message={describeInvalidEntry(entry)} />
-      ))}
-      {entries.length > shownCount && (
-        <TextButton
-          label={`Show more (${formatInteger(entries.length - shownCount)} left)`}
-          onPress={() => setShownCount(shownCount + INVALID_ENTRY_PAGE_SIZE)}
-        />
-      )}
-    </>
+    <Column gap="xs">
+      <Overline>Merge would change</Overline>
+      <PagedList items={changes} pageSize={PAGE_SIZE} renderItem={renderChange} />
+    </Column>
   );
 }
 
+/** A button with the caption that says what it does. */
+function ImportChoice({ caption, ...buttonProps }) {
+  return (
+    <Column gap="xs" fills>
+      <ActionButton {...buttonProps} />
+      {caption && <Caption isCentered>{caption}</Caption>}
+    </Column>
+  );
+}
+
+const renderInvalidEntry = (entry) => (
+  <Notice key={entry.index} message={describeInvalidEntry(entry)} />
+);
+
 /** `file` is parsePlayerFile's result and the file's name. */
-export function ImportPreviewSheet({ file, onMessage, onClosed }) {
-  const sheet = useSheet(onClosed);
+export function ImportPreviewSheet({ sheet, file }) {
   const { importPlayers } = useActions();
+  const { showSavedMessage } = useOverlays();
   const roster = useAppState((state) => state.players);
-  // Fixed at opening, so that the counts do not change while the sheet slides out.
-  const [summary] = useState(() => ({
-    ...summarizeMerge(roster, file.players),
-    rosterSize: roster.length,
-  }));
   const [isConfirmingReplace, setIsConfirmingReplace] = useState(false);
-  const [errorMessage, setErrorMessage] = useState(null);
+  const summary = summarizeMerge(roster, file.players);
   const hasPlayers = file.players.length > 0;
   const importedText = formatCount(file.players.length, 'player');
+  const rosterText = formatCount(roster.length, 'player');
 
   function applyImport(replaceRoster) {
-    attemptAction(
-      () => {
-        importPlayers(file.players, { replaceRoster });
-        sheet.close(() => onMessage(`${importedText} imported`));
-      },
-      (message) => {
-        setIsConfirmingReplace(false);
-        setErrorMessage(message);
-      },
-    );
+    sheet.attemptAction(() => {
+      importPlayers(file.players, { replaceRoster });
+      sheet.close(() => showSavedMessage(`${importedText} imported`));
+    });
   }
 
   const replaceConfirmation = {
     title: 'Replace your roster?',
-    message: `This deletes the ${formatCount(summary.rosterSize, 'player')} in your roster and adds ${importedText} from the file. It cannot be undone.`,
+    message: `This deletes the ${rosterText} in your roster and adds ${importedText} from the file. It cannot be undone.`,
     confirmLabel: 'Delete and replace',
     onConfirm: () => applyImport(true),
     onCancel: () => setIsConfirmingReplace(false),
@@ -83,17 +90,24 @@ export function ImportPreviewSheet({ file, onMessage, onClosed }) {
       confirmation={isConfirmingReplace ? replaceConfirmation : undefined}
       footer={
         <>
-          <ErrorNotice message={errorMessage} />
-          <ActionButton label="Merge" isDisabled={!hasPlayers} onPress={() => applyImport(false)} />
-          <Caption isCentered>
-            {hasPlayers ? describeMerge(summary) : 'This file has no players to import'}
-          </Caption>
-          <ActionButton
-            label="Replace"
-            variant="destructive"
-            isDisabled={!hasPlayers}
-            onPress={() => setIsConfirmingReplace(true)}
-          />
+          {!hasPlayers && <Caption isCentered>This file has no players to import</Caption>}
+          <Row gap="md" style={styles.choices}>
+            {roster.length > 0 && (
+              <ImportChoice
+                label="Replace"
+                caption={hasPlayers && `Deletes your ${rosterText} first`}
+                variant="destructive"
+                isDisabled={!hasPlayers}
+                onPress={() => setIsConfirmingReplace(true)}
+              />
+            )}
+            <ImportChoice
+              label="Merge"
+              caption={hasPlayers && describeMerge(summary)}
+              isDisabled={!hasPlayers}
+              onPress={() => applyImport(false)}
+            />
+          </Row>
         </>
       }
     >
@@ -108,7 +122,12 @@ export function ImportPreviewSheet({ file, onMessage, onClosed }) {
       {listImportNotes({ ...file, ...summary }).map((note) => (
         <Notice key={note} tone="info" message={note} />
       ))}
-      <InvalidEntryList entries={file.invalidEntries} />
+      <ChangeList changes={summary.changes} />
+      <PagedList items={file.invalidEntries} pageSize={PAGE_SIZE} renderItem={renderInvalidEntry} />
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { alignItems: 'flex-start' },
+});

@@ -5,12 +5,15 @@ import {
   MIN_RATING,
 } from '../../features/limits.js';
 import { PlayerFileError } from '../../features/playerFile/PlayerFileError.js';
-import { formatCount, formatInteger } from '../shared/format.js';
+import { formatCount, formatInteger, joinWithAnd, listPlayerChanges } from '../shared/format.js';
 
 const CAUSE_BY_FILE_ERROR_CODE = {
   fileTooLarge: 'It is larger than 1 MB.',
-  notUtf8: 'It is not UTF-8 text. If you edited it, save it again as UTF-8.',
-  notJson: 'It is not valid JSON. It may be empty or cut off, or have a stray comma or comment.',
+  emptyFile: 'It is empty.',
+  notText: 'It is not a text file. It may be a picture, a PDF or a workbook.',
+  notUtf8: 'Its text is not UTF-8. Save it again as UTF-8.',
+  plainText: 'It is plain text, not JSON. If it lists players, open it as a list.',
+  notJson: 'Its JSON is broken. It may be cut off, or have a stray comma or comment.',
   noPlayerList: 'It has no list of players.',
   tooManyEntries: `It has far more than the ${formatInteger(MAX_ROSTER_SIZE)} players a roster can hold.`,
   newerVersion: 'It comes from a newer Levelkick. Update the app, then try again.',
@@ -55,8 +58,10 @@ export function describeInvalidEntry({ index, name, errorCode, invalidValue }) {
   return `${subject} is skipped: ${REASON_BY_ENTRY_ERROR_CODE[errorCode](invalidValue)}.`;
 }
 
-export function listImportNotes({ roundedRatingCount, sharedNameCount }) {
+export function listImportNotes({ roundedRatingCount, sharedNameCount, ignoredKeys }) {
   return [
+    ignoredKeys.length > 0 &&
+      `Ignored: ${joinWithAnd(ignoredKeys.map(quoteValue))}. Levelkick reads id, name, rating and isGoalkeeper.`,
     roundedRatingCount > 0 &&
       `${formatCount(roundedRatingCount, 'rating')} rounded to the nearest half point.`,
     sharedNameCount > 0 &&
@@ -64,7 +69,11 @@ export function listImportNotes({ roundedRatingCount, sharedNameCount }) {
   ].filter(Boolean);
 }
 
+export function describeChange({ previous, next }, showsRatings) {
+  const changes = listPlayerChanges(previous, next, showsRatings).join(', ');
+  return previous.name === next.name ? `${previous.name}: ${changes}` : changes;
+}
+
 export function describeMerge({ newCount, updatedCount }) {
-  const updated = updatedCount === 0 ? 'none' : formatInteger(updatedCount);
-  return `Adds ${formatCount(newCount, 'player')}, updates ${updated} and deletes none`;
+  return `Adds ${formatInteger(newCount)}, updates ${formatInteger(updatedCount)}, deletes none`;
 }

@@ -2,40 +2,38 @@ import { useState } from 'react';
 import { parsePlayerFile } from '../../features/playerFile/parsePlayerFile.js';
 import { validateFileSize } from '../../features/playerFile/PlayerFileError.js';
 import { useServices } from '../../services/ServicesContext.js';
+import { useActions } from '../../store/StoreContext.js';
+import { useOverlays } from '../shared/OverlayContext.js';
 import { ImportErrorSheet } from './ImportErrorSheet.js';
 import { ImportPreviewSheet } from './ImportPreviewSheet.js';
 
-/** Returns { isImporting, startImport, importSheet }. The screen renders importSheet. */
-export function usePlayerImport(showMessage) {
-  const { pickFile } = useServices();
+/** Returns { isImporting, startImport }. startImport opens the picker, and then a sheet. */
+export function usePlayerImport() {
+  const { pickFile, logError } = useServices();
+  const { validateLoaded } = useActions();
+  const { openSheet, attemptAction } = useOverlays();
   const [isImporting, setIsImporting] = useState(false);
-  const [outcome, setOutcome] = useState(null); // { file } or { error }
 
-  async function startImport() {
-    setIsImporting(true);
-    try {
-      const pickedFile = await pickFile(validateFileSize);
-      if (pickedFile) {
-        setOutcome({ file: { name: pickedFile.name, ...parsePlayerFile(pickedFile.bytes) } });
-      }
-    } catch (error) {
-      setOutcome({ error });
-    } finally {
-      setIsImporting(false);
-    }
+  async function previewPickedFile() {
+    const pickedFile = await pickFile(validateFileSize);
+    if (!pickedFile) return;
+    openSheet(ImportPreviewSheet, {
+      file: { name: pickedFile.name, ...parsePlayerFile(pickedFile.bytes) },
+    });
   }
 
-  const clearOutcome = () => setOutcome(null);
-  const importSheet = (
-    <>
-      {outcome?.file && (
-        <ImportPreviewSheet file={outcome.file} onMessage={showMessage} onClosed={clearOutcome} />
-      )}
-      {outcome?.error && (
-        <ImportErrorSheet error={outcome.error} onRetry={startImport} onClosed={clearOutcome} />
-      )}
-    </>
-  );
+  async function startImport() {
+    // A preview against a roster that has not been read would give false counts.
+    if (!attemptAction(validateLoaded)) return;
+    setIsImporting(true);
+    try {
+      await previewPickedFile();
+    } catch (error) {
+      logError('Importing a file', error);
+      openSheet(ImportErrorSheet, { error, onRetry: startImport });
+    }
+    setIsImporting(false);
+  }
 
-  return { isImporting, startImport, importSheet };
+  return { isImporting, startImport };
 }

@@ -2,86 +2,95 @@ import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/ActionButton.js';
 import { EmptyState, IconEmblem } from '../../components/EmptyState.js';
-import { IconButton } from '../../components/IconButton.js';
-import { SearchIcon, SearchXIcon, UserPlusIcon, XIcon } from '../../components/icons.js';
-import { Column, Row } from '../../components/Stack.js';
-import { TextButton } from '../../components/TextButton.js';
+import { ListFilterIcon, SearchIcon, SearchXIcon, UserPlusIcon } from '../../components/icons.js';
+import { Column } from '../../components/Stack.js';
 import { TextField } from '../../components/TextField.js';
-import { useScreenSize } from '../../components/useScreenSize.js';
+import { MAX_PLAYER_NAME_LENGTH } from '../../features/limits.js';
+import { getAvailablePlayers } from '../../features/players/roster.js';
 import { searchPlayers } from '../../features/players/searchPlayers.js';
-import { normalizeText } from '../../features/text.js';
-import { useActions } from '../../store/StoreContext.js';
+import { normalizeText, truncateText } from '../../features/text.js';
 import { spacing } from '../../theme/layout.js';
+import { formatCount } from '../shared/format.js';
 import { PlayerList } from './PlayerList.js';
+import { SelectionBar } from './SelectionBar.js';
 
-/** The search field, All and None, and the players who match. */
+function NoMatch({ name, onAdd }) {
+  return (
+    <EmptyState
+      isTopAligned
+      illustration={<IconEmblem icon={SearchXIcon} />}
+      title="No players found"
+      message={`Nobody in your roster matches “${name}”.`}
+    >
+      <ActionButton
+        label="Add as a new player"
+        variant="secondary"
+        icon={UserPlusIcon}
+        onPress={() => onAdd(name)}
+      />
+    </EmptyState>
+  );
+}
+
+function NoSelectedMatch({ hasQuery, onShowAll }) {
+  return (
+    <EmptyState
+      isTopAligned
+      illustration={<IconEmblem icon={ListFilterIcon} />}
+      title={hasQuery ? 'Not selected' : 'Nobody selected'}
+      message="The list shows only the players who are selected."
+    >
+      <ActionButton label="Show everyone" variant="secondary" onPress={onShowAll} />
+    </EmptyState>
+  );
+}
+
+/** The search field, the selection bar, and the players who match both. */
 export function PlayerBrowser({ players, onAdd, onEdit }) {
-  const { setAvailability } = useActions();
-  const { isNarrow } = useScreenSize();
   const [query, setQuery] = useState('');
+  const [isFiltered, setIsFiltered] = useState(false);
   // The field shows a keystroke at once, and the list follows in a render that can be interrupted.
   const listedQuery = useDeferredValue(query);
-  const visiblePlayers = searchPlayers(players, listedQuery);
-
-  function selectVisiblePlayers(available) {
-    setAvailability(
-      visiblePlayers.map((player) => player.id),
-      available,
-    );
-  }
-
-  const clearButton = (
-    <IconButton label="Clear search" icon={XIcon} variant="subtle" onPress={() => setQuery('')} />
-  );
+  const foundPlayers = searchPlayers(players, listedQuery);
+  const visiblePlayers = isFiltered ? getAvailablePlayers(foundPlayers) : foundPlayers;
+  const searchedName = truncateText(normalizeText(listedQuery), MAX_PLAYER_NAME_LENGTH);
 
   return (
     <>
-      <Row gap="xs" style={styles.toolbar}>
-        <Column fills>
-          <TextField
-            label="Search players"
-            placeholder={isNarrow ? 'Search' : 'Search players'}
-            isLabelHidden
-            icon={SearchIcon}
-            returnKeyType="search"
-            value={query}
-            onChangeText={setQuery}
-            trailing={query !== '' && clearButton}
-          />
-        </Column>
-        <TextButton
-          label="All"
-          accessibleLabel="Select all"
-          onPress={() => selectVisiblePlayers(true)}
+      <Column gap="xs" style={styles.toolbar}>
+        <TextField
+          label="Search players"
+          placeholder={`Search ${formatCount(players.length, 'player')}`}
+          isLabelHidden
+          icon={SearchIcon}
+          returnKeyType="search"
+          value={query}
+          onChangeText={setQuery}
+          clearLabel="Clear search"
         />
-        <TextButton
-          label="None"
-          accessibleLabel="Select none"
-          onPress={() => selectVisiblePlayers(false)}
+        <SelectionBar
+          selectedPlayers={getAvailablePlayers(players)}
+          visiblePlayers={visiblePlayers}
+          isFiltered={isFiltered}
+          onFilterChange={setIsFiltered}
         />
-      </Row>
-      {visiblePlayers.length > 0 ? (
-        // A new list per query starts at the top, and renders its first screen before the rest.
-        <PlayerList key={listedQuery} players={visiblePlayers} onEdit={onEdit} />
-      ) : (
-        <EmptyState
-          isTopAligned
-          illustration={<IconEmblem icon={SearchXIcon} />}
-          title="No players found"
-          message={`Nobody in your roster matches “${normalizeText(listedQuery)}”.`}
-        >
-          <ActionButton
-            label="Add as a new player"
-            variant="secondary"
-            icon={UserPlusIcon}
-            onPress={() => onAdd(normalizeText(listedQuery))}
-          />
-        </EmptyState>
+      </Column>
+      {foundPlayers.length === 0 && <NoMatch name={searchedName} onAdd={onAdd} />}
+      {foundPlayers.length > 0 && visiblePlayers.length === 0 && (
+        <NoSelectedMatch hasQuery={searchedName !== ''} onShowAll={() => setIsFiltered(false)} />
+      )}
+      {visiblePlayers.length > 0 && (
+        <PlayerList
+          players={visiblePlayers}
+          query={listedQuery}
+          isFiltered={isFiltered}
+          onEdit={onEdit}
+        />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

@@ -1,41 +1,58 @@
-import { FlatList, Keyboard, StyleSheet } from 'react-native';
-import { screenContentStyle } from '../../components/ScreenFrame.js';
-import { useActions } from '../../store/StoreContext.js';
+import { useLayoutEffect, useRef } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { RecyclingList } from '../../components/RecyclingList.js';
+import { ContentEnd } from '../../components/ScreenFrame.js';
+import { selectShowsRatings } from '../../store/selectors.js';
+import { useActions, useAppState } from '../../store/StoreContext.js';
 import { spacing } from '../../theme/layout.js';
+import { useOverlays } from '../shared/OverlayContext.js';
 import { PlayerRow } from './PlayerRow.js';
 
-const getPlayerId = (player) => player.id;
-
-export function PlayerList({ players, onEdit }) {
+/** The list returns to its top whenever `query` or isFiltered changes. */
+export function PlayerList({ players, query, isFiltered, onEdit }) {
   const { setAvailability, deletePlayer } = useActions();
-  const toggleAvailability = (player) => setAvailability([player.id], !player.available);
+  const { attemptAction } = useOverlays();
+  const showsRatings = useAppState(selectShowsRatings);
+  const listRef = useRef(null);
+  const lastIndex = players.length - 1;
+
+  useLayoutEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query, isFiltered]);
+
+  const toggleAvailability = (player) =>
+    attemptAction(() => setAvailability([player.id], !player.available));
 
   function deleteRow(playerId) {
     // The search keyboard would cover the Undo snackbar.
     Keyboard.dismiss();
-    deletePlayer(playerId);
+    return attemptAction(() => deletePlayer(playerId));
   }
 
-  const renderRow = ({ item }) => (
-    <PlayerRow player={item} onEdit={onEdit} onToggle={toggleAvailability} onDelete={deleteRow} />
+  const renderRow = ({ item, index }) => (
+    <PlayerRow
+      player={item}
+      isFirst={index === 0}
+      isLast={index === lastIndex}
+      isFiltered={isFiltered}
+      showsRatings={showsRatings}
+      onEdit={onEdit}
+      onToggle={toggleAvailability}
+      onDelete={deleteRow}
+    />
   );
 
   return (
-    <FlatList
+    <RecyclingList
+      ref={listRef}
       data={players}
-      keyExtractor={getPlayerId}
       renderItem={renderRow}
-      strictMode
-      initialNumToRender={8}
-      maxToRenderPerBatch={4}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      ListFooterComponent={ContentEnd}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { ...screenContentStyle, gap: spacing.sm },
+  content: { paddingHorizontal: spacing.lg },
 });

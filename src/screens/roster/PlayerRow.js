@@ -1,99 +1,112 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Avatar } from '../../components/Avatar.js';
 import { RoleBadge } from '../../components/Badge.js';
-import { cardSurface } from '../../components/Card.js';
-import { CheckIcon } from '../../components/icons.js';
-import { Column } from '../../components/Stack.js';
+import { Checkbox, CHECKBOX_WIDTH } from '../../components/Checkbox.js';
+import { NameText } from '../../components/NameText.js';
 import { createDeleteActionProps, SwipeableRow } from '../../components/SwipeableRow.js';
 import { TouchTarget } from '../../components/TouchTarget.js';
-import { MAX_RATING } from '../../features/limits.js';
+import { useFontScale } from '../../components/useFontScale.js';
 import { colors } from '../../theme/colors.js';
 import { radii, spacing } from '../../theme/layout.js';
-import { formatRole } from '../shared/format.js';
+import { formatPlayerLabel, formatRole } from '../shared/format.js';
 
-function RatingMeter({ rating, isDimmed }) {
-  const width = `${(rating / MAX_RATING) * 100}%`;
-  return (
-    <View style={styles.meter}>
-      <AppText variant="figure">{rating}</AppText>
-      <View style={styles.meterTrack}>
-        <View style={[styles.meterFill, isDimmed && styles.dimmedFill, { width }]} />
-      </View>
-    </View>
-  );
-}
+const AVATAR_SIZE = 32;
+const BADGE_WIDTH = 52;
+const RATING_WIDTH = 32;
 
-export function PlayerRow({ player, onEdit, onToggle, onDelete }) {
-  const { name, rating, available } = player;
+/** The screen's padding, the avatar, the checkbox and the gaps between them. */
+const FIXED_WIDTH = 2 * spacing.lg + AVATAR_SIZE + CHECKBOX_WIDTH + 40;
+
+/** From this text scale on, the badge goes below the name. */
+const MIN_STACKED_FONT_SCALE = 1.3;
+
+/** The rows together draw one card. With isFiltered, unticking a row removes it. */
+export function PlayerRow({
+  player,
+  isFirst,
+  isLast,
+  isFiltered,
+  showsRatings,
+  onEdit,
+  onToggle,
+  onDelete,
+}) {
+  const { name, available } = player;
+  const fontScale = useFontScale();
+  const isStacked = fontScale >= MIN_STACKED_FONT_SCALE;
+  const markWidth = (isStacked ? 0 : BADGE_WIDTH) + (showsRatings ? RATING_WIDTH : 0);
+  const nameWidth = useWindowDimensions().width - FIXED_WIDTH - markWidth * fontScale;
+  const color = available ? colors.text : colors.textSecondary;
   const deletePlayer = () => onDelete(player.id);
 
   return (
-    <SwipeableRow onDelete={deletePlayer}>
-      <View style={styles.row}>
+    <SwipeableRow entryId={player.id} onDelete={deletePlayer}>
+      <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
         <TouchTarget
-          aria-label={`${name}, ${formatRole(player)}, rating ${rating}`}
+          aria-label={formatPlayerLabel([name, formatRole(player)], player, showsRatings)}
           accessibilityHint="Edits the player"
           onPress={() => onEdit(player)}
           style={styles.details}
           {...createDeleteActionProps(deletePlayer)}
         >
-          <Avatar name={name} isDimmed={!available} />
-          <Column fills gap="xs" style={styles.identity}>
-            <AppText
-              variant="label"
-              color={available ? colors.text : colors.textSecondary}
-              numberOfLines={2}
-              style={styles.name}
-            >
-              {name}
-            </AppText>
+          <Avatar name={name} size={AVATAR_SIZE} isDimmed={!available} />
+          <View style={isStacked ? styles.stackedIdentity : styles.identity}>
+            <NameText name={name} variant="label" color={color} width={nameWidth} />
             <RoleBadge isGoalkeeper={player.isGoalkeeper} />
-          </Column>
-          <RatingMeter rating={rating} isDimmed={!available} />
-        </TouchTarget>
-        <TouchTarget
-          role="checkbox"
-          aria-label={`${name} available`}
-          aria-checked={available}
-          onPress={() => onToggle(player)}
-          style={styles.checkboxArea}
-        >
-          <View style={[styles.checkbox, available && styles.checkedBox]}>
-            {available && <CheckIcon color={colors.onAccent} size={18} strokeWidth={3} />}
           </View>
+          {showsRatings && (
+            <AppText variant="figure" color={color} style={styles.rating}>
+              {player.rating}
+            </AppText>
+          )}
         </TouchTarget>
+        <Checkbox
+          label={`${name} available`}
+          isChecked={available}
+          isRepeatable={!isFiltered}
+          onPress={() => onToggle(player)}
+        />
       </View>
     </SwipeableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { ...cardSurface, flexDirection: 'row', borderRadius: radii.row },
+  row: {
+    flexDirection: 'row',
+    backgroundColor: colors.card,
+    borderColor: colors.cardBorder,
+    borderBottomColor: colors.divider,
+    borderWidth: 1,
+    borderTopWidth: 0,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: {
+    borderBottomColor: colors.cardBorder,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
   details: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: 9,
+    gap: 10,
+    minHeight: 49,
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.md,
   },
-  identity: { alignItems: 'flex-start' },
-  name: { alignSelf: 'stretch' },
-  meter: { minWidth: 44, alignItems: 'flex-end' },
-  meterTrack: { width: 44, backgroundColor: colors.inputBorder, borderRadius: radii.pill },
-  meterFill: { height: 3, backgroundColor: colors.accent, borderRadius: radii.pill },
-  dimmedFill: { backgroundColor: colors.control },
-  // Wide enough that a near miss does not open the editor.
-  checkboxArea: { width: 62, alignItems: 'center', justifyContent: 'center' },
-  checkbox: {
-    width: 26,
-    height: 26,
+  identity: {
+    flex: 1,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    borderColor: colors.control,
-    borderWidth: 1.5,
-    borderRadius: spacing.sm,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
   },
-  checkedBox: { backgroundColor: colors.accent, borderColor: colors.accent },
+  stackedIdentity: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  rating: { minWidth: RATING_WIDTH, flexShrink: 0, fontSize: 22, textAlign: 'right' },
 });

@@ -1,40 +1,35 @@
-import { useState } from 'react';
 import { ActionButton } from '../../components/ActionButton.js';
-import { AppText, Caption } from '../../components/AppText.js';
+import { Caption } from '../../components/AppText.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconButton } from '../../components/IconButton.js';
-import { ArrowRightIcon, FileDownIcon, UserPlusIcon } from '../../components/icons.js';
+import {
+  ArrowRightIcon,
+  ClipboardListIcon,
+  FileDownIcon,
+  UserPlusIcon,
+} from '../../components/icons.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
-import { countGoalkeepers, getAvailablePlayers } from '../../features/players/roster.js';
-import { useAppState } from '../../store/StoreContext.js';
-import { colors } from '../../theme/colors.js';
-import { sizes } from '../../theme/layout.js';
+import { TextButton } from '../../components/TextButton.js';
+import { MIN_TEAM_COUNT, MIN_TEAM_SIZE } from '../../features/limits.js';
+import { getAvailablePlayers } from '../../features/players/roster.js';
+import { useActions, useAppState } from '../../store/StoreContext.js';
 import { usePlayerImport } from '../playerImport/usePlayerImport.js';
+import { PasteListSheet } from '../playerList/PasteListSheet.js';
 import { AppScreen } from '../shared/AppScreen.js';
-import { formatInteger } from '../shared/format.js';
 import { NotLoadedState } from '../shared/NotLoadedState.js';
-import { useSnackbar } from '../shared/useSnackbar.js';
+import { useOverlays } from '../shared/OverlayContext.js';
+import { PlayerEditSheet } from '../shared/PlayerEditSheet.js';
+import { RatingsToggle } from '../shared/RatingsToggle.js';
 import { CurrentSetupCard } from './CurrentSetupCard.js';
 import { PitchIllustration } from './PitchIllustration.js';
 import { PlayerBrowser } from './PlayerBrowser.js';
-import { PlayerEditSheet } from './PlayerEditSheet.js';
 
+/** Make teams opens from this count. Match setup then says how many more are needed. */
 const MIN_SELECTED_COUNT = 2;
+const MIN_MATCH_SIZE = MIN_TEAM_COUNT * MIN_TEAM_SIZE;
 
-function SelectionSummary({ selectedPlayers, playerCount }) {
-  const selectedText = `${formatInteger(selectedPlayers.length)} selected`;
-  if (playerCount === 0) return <Caption>{selectedText}</Caption>;
-  return (
-    <Caption>
-      <AppText variant="label" color={colors.accent}>
-        {selectedText}
-      </AppText>
-      {` of ${formatInteger(playerCount)} · ${countGoalkeepers(selectedPlayers)} GK`}
-    </Caption>
-  );
-}
-
-function EmptyRoster({ isImporting, onAdd, onImport }) {
+function EmptyRoster({ onAdd, onPaste }) {
+  const { isImporting, startImport } = usePlayerImport();
   return (
     <EmptyState
       illustration={<PitchIllustration />}
@@ -43,11 +38,16 @@ function EmptyRoster({ isImporting, onAdd, onImport }) {
     >
       <ActionButton label="Add player" icon={UserPlusIcon} onPress={onAdd} />
       <ActionButton
-        label="Import JSON"
+        label="Paste a list"
         variant="secondary"
+        icon={ClipboardListIcon}
+        onPress={onPaste}
+      />
+      <TextButton
+        label="Import JSON"
         icon={FileDownIcon}
         isBusy={isImporting}
-        onPress={onImport}
+        onPress={startImport}
       />
     </EmptyState>
   );
@@ -56,67 +56,55 @@ function EmptyRoster({ isImporting, onAdd, onImport }) {
 export function RosterScreen({ navigation }) {
   const players = useAppState((state) => state.players);
   const isLoaded = useAppState((state) => !state.unreadKeys.includes('players'));
-  const [message, showMessage] = useSnackbar();
-  const { isImporting, startImport, importSheet } = usePlayerImport(showMessage);
-  const [editorProps, setEditorProps] = useState(null);
+  const { viewSetup } = useActions();
+  const { openSheet } = useOverlays();
 
-  const addPlayer = (initialName) => setEditorProps({ initialName });
-  const editPlayer = (player) => setEditorProps({ player });
+  const addPlayer = (initialName) => openSheet(PlayerEditSheet, { initialName });
+  const editPlayer = (player) => openSheet(PlayerEditSheet, { player });
+  const pasteList = () => openSheet(PasteListSheet);
   const hasPlayers = players.length > 0;
-  const selectedPlayers = getAvailablePlayers(players);
-  const canMakeTeams = selectedPlayers.length >= MIN_SELECTED_COUNT;
+  const isEmpty = isLoaded && !hasPlayers;
+  const selectedCount = getAvailablePlayers(players).length;
+
+  function openCurrentTeams() {
+    viewSetup(null);
+    navigation.navigate('Teams');
+  }
 
   return (
     <AppScreen
       hasTabBar
-      message={message}
       header={
         <>
-          <ScreenHeader
-            title="Roster"
-            subtitle={
-              <SelectionSummary selectedPlayers={selectedPlayers} playerCount={players.length} />
-            }
-          >
+          <ScreenHeader title="Roster" subtitle={isEmpty && <Caption>0 selected</Caption>}>
             {hasPlayers && (
-              <IconButton
-                label="Add player"
-                icon={UserPlusIcon}
-                size={sizes.input}
-                onPress={addPlayer}
-              />
+              <>
+                <RatingsToggle />
+                <IconButton label="Paste a list" icon={ClipboardListIcon} onPress={pasteList} />
+                <IconButton label="Add player" icon={UserPlusIcon} onPress={addPlayer} />
+              </>
             )}
           </ScreenHeader>
-          <CurrentSetupCard onPress={() => navigation.navigate('Teams')} />
+          <CurrentSetupCard onPress={openCurrentTeams} />
         </>
       }
       footer={
         <>
-          {hasPlayers && !canMakeTeams && (
-            <Caption isCentered>Select at least {MIN_SELECTED_COUNT} players.</Caption>
+          {hasPlayers && selectedCount < MIN_MATCH_SIZE && (
+            <Caption isCentered>Teams need at least {MIN_MATCH_SIZE} players.</Caption>
           )}
           <ActionButton
             label="Make teams"
             trailingIcon={ArrowRightIcon}
-            isDisabled={!canMakeTeams}
+            isDisabled={selectedCount < MIN_SELECTED_COUNT}
             onPress={() => navigation.navigate('MatchSetup')}
           />
         </>
       }
     >
       {!isLoaded && <NotLoadedState storageKey="players" />}
-      {isLoaded && !hasPlayers && (
-        <EmptyRoster isImporting={isImporting} onAdd={addPlayer} onImport={startImport} />
-      )}
+      {isEmpty && <EmptyRoster onAdd={addPlayer} onPaste={pasteList} />}
       {hasPlayers && <PlayerBrowser players={players} onAdd={addPlayer} onEdit={editPlayer} />}
-      {editorProps && (
-        <PlayerEditSheet
-          {...editorProps}
-          onMessage={showMessage}
-          onClosed={() => setEditorProps(null)}
-        />
-      )}
-      {importSheet}
     </AppScreen>
   );
 }

@@ -1,25 +1,33 @@
-import { FlatList } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton.js';
 import { AppText } from '../../components/AppText.js';
 import { EmptyState, IconEmblem } from '../../components/EmptyState.js';
 import { BookmarkIcon, UsersIcon } from '../../components/icons.js';
-import { screenContentStyle } from '../../components/ScreenFrame.js';
+import { RecyclingList } from '../../components/RecyclingList.js';
+import { ContentEnd } from '../../components/ScreenFrame.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { getSaveTime, sortByLastSave } from '../../features/setups/savedSetups.js';
 import { useActions, useAppState } from '../../store/StoreContext.js';
 import { colors } from '../../theme/colors.js';
+import { spacing } from '../../theme/layout.js';
 import { AppScreen } from '../shared/AppScreen.js';
 import { formatCount } from '../shared/format.js';
 import { NotLoadedState } from '../shared/NotLoadedState.js';
-import { attemptAction } from '../shared/ruleMessages.js';
-import { useSnackbar } from '../shared/useSnackbar.js';
+import { useOverlays } from '../shared/OverlayContext.js';
 import { SavedSetupCard } from './SavedSetupCard.js';
 
-const getSetupId = (setup) => setup.id;
+function createHeadingKey(setup) {
+  return `${new Date(getSaveTime(setup)).toDateString()} ${setup.title}`;
+}
 
-function sortNewestFirst(setups) {
-  return [...setups].sort(
-    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
+/** Returns the heading keys that several setups share, whose cards need the time of day. */
+function findAmbiguousKeys(setups) {
+  const keys = setups.map(createHeadingKey).sort();
+  return new Set(keys.filter((key, index) => key === keys[index - 1]));
+}
+
+function CardGap() {
+  return <View style={styles.gap} />;
 }
 
 function NoSavedSetups({ onOpenRoster }) {
@@ -40,21 +48,27 @@ function NoSavedSetups({ onOpenRoster }) {
 }
 
 export function SavedSetupsScreen({ navigation }) {
-  const { replaceCurrentSetup, deleteSavedSetup } = useActions();
+  const { viewSetup, deleteSavedSetup } = useActions();
   const setups = useAppState((state) => state.setups);
   const isLoaded = useAppState((state) => !state.unreadKeys.includes('setups'));
-  const [message, showMessage] = useSnackbar();
+  const { attemptAction } = useOverlays();
   const hasSetups = setups.length > 0;
 
-  function openSetup(setup) {
-    attemptAction(() => {
-      replaceCurrentSetup(setup);
-      navigation.navigate('Teams');
-    }, showMessage);
+  const ambiguousKeys = findAmbiguousKeys(setups);
+
+  function openSetup(setupId) {
+    viewSetup(setupId);
+    navigation.navigate('Teams');
   }
+  const deleteSetup = (setupId) => attemptAction(() => deleteSavedSetup(setupId));
 
   const renderCard = ({ item }) => (
-    <SavedSetupCard setup={item} onOpen={openSetup} onDelete={deleteSavedSetup} />
+    <SavedSetupCard
+      setup={item}
+      showsTime={ambiguousKeys.has(createHeadingKey(item))}
+      onOpen={openSetup}
+      onDelete={deleteSetup}
+    />
   );
 
   const countLabel = (
@@ -66,7 +80,6 @@ export function SavedSetupsScreen({ navigation }) {
   return (
     <AppScreen
       hasTabBar
-      message={message}
       header={<ScreenHeader title="Saved setups" subtitle={hasSetups && countLabel} />}
     >
       {!isLoaded && <NotLoadedState storageKey="setups" />}
@@ -74,17 +87,19 @@ export function SavedSetupsScreen({ navigation }) {
         <NoSavedSetups onOpenRoster={() => navigation.navigate('Roster')} />
       )}
       {hasSetups && (
-        <FlatList
-          data={sortNewestFirst(setups)}
-          keyExtractor={getSetupId}
+        <RecyclingList
+          data={sortByLastSave(setups)}
           renderItem={renderCard}
-          strictMode
-          initialNumToRender={5}
-          maxToRenderPerBatch={3}
-          windowSize={3}
-          contentContainerStyle={screenContentStyle}
+          ItemSeparatorComponent={CardGap}
+          ListFooterComponent={ContentEnd}
+          contentContainerStyle={styles.content}
         />
       )}
     </AppScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+  gap: { height: spacing.md },
+});

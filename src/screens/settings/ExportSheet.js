@@ -1,11 +1,9 @@
 import { FolderIcon, ShareIcon } from '../../components/icons.js';
 import { MenuRow } from '../../components/MenuRow.js';
 import { BottomSheet } from '../../components/sheet/BottomSheet.js';
-import { useSheet } from '../../components/sheet/useSheet.js';
 import { Column } from '../../components/Stack.js';
 
-export function ExportSheet({ onShare, onSave, onClosed }) {
-  const sheet = useSheet(onClosed);
+export function ExportSheet({ sheet, onShare, onSave }) {
   return (
     <BottomSheet sheet={sheet} title="Export players">
       <Column>

@@ -13,13 +13,17 @@ import { usePlayerExport } from './usePlayerExport.js';
 const renderStatus = (isBusy) =>
   isBusy ? <ActivityIndicator color={colors.accent} /> : <Chevron />;
 
-export function PlayerFileSection({ onMessage }) {
+function describeExport(playerCount, isLoaded) {
+  if (!isLoaded) return 'Your players are not loaded';
+  if (playerCount === 0) return 'No players to export yet';
+  return `${formatCount(playerCount, 'player')} as a JSON file, without saved setups or settings`;
+}
+
+export function PlayerFileSection() {
   const players = useAppState((state) => state.players);
-  const { isImporting, startImport, importSheet } = usePlayerImport(onMessage);
-  const { isExporting, retryExport, startExport, exportSheet } = usePlayerExport(
-    players,
-    onMessage,
-  );
+  const { isImporting, startImport } = usePlayerImport();
+  const { isExporting, retryExport, startExport } = usePlayerExport(players);
+  const isLoaded = useAppState((state) => !state.unreadKeys.includes('players'));
   const hasPlayers = players.length > 0;
 
   return (
@@ -29,11 +33,7 @@ export function PlayerFileSection({ onMessage }) {
           isFirst
           icon={FileUpIcon}
           title="Export players"
-          description={
-            hasPlayers
-              ? `${formatCount(players.length, 'player')} as a JSON file`
-              : 'No players to export yet'
-          }
+          description={describeExport(players.length, isLoaded)}
           variant={hasPlayers ? 'regular' : 'disabled'}
           isBusy={isExporting}
           trailing={hasPlayers && renderStatus(isExporting)}
@@ -55,8 +55,6 @@ export function PlayerFileSection({ onMessage }) {
           actions={[{ label: 'Retry', onPress: retryExport }]}
         />
       )}
-      {importSheet}
-      {exportSheet}
     </SettingsSection>
   );
 }

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { AppText, Caption } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
@@ -6,8 +5,10 @@ import { ShareIcon, TrashIcon } from '../../components/icons.js';
 import { ErrorNotice } from '../../components/Notice.js';
 import { ConfirmationSheet } from '../../components/sheet/ConfirmationSheet.js';
 import { Column, Row } from '../../components/Stack.js';
+import { useServices } from '../../services/ServicesContext.js';
 import { useActions, useAppState } from '../../store/StoreContext.js';
 import { formatDate } from '../shared/format.js';
+import { useOverlays } from '../shared/OverlayContext.js';
 import { DATA_NAME_BY_KEY } from '../shared/ruleMessages.js';
 import { useRecoveryShare } from '../shared/useRecoveryShare.js';
 import { SettingsSection } from './SettingsSection.js';
@@ -27,21 +28,27 @@ function RecoveryRow({ copy, onShare, onDelete }) {
 }
 
 /** Lists the raw copies of corrupt values, and renders nothing when there are none. */
-export function RecoverySection({ onMessage }) {
-  const { loadRecoveryCopies, deleteRecoveryCopy } = useActions();
+export function RecoverySection() {
+  const { logError } = useServices();
+  const { deleteRecoveryCopy } = useActions();
+  const { openSheet, showMessage } = useOverlays();
   const copies = useAppState((state) => state.recoveryCopies);
-  const corruptValues = useAppState((state) => state.corruptValues);
   const { errorMessage, shareCopy } = useRecoveryShare();
-  const [keyToDelete, setKeyToDelete] = useState(null);
-
-  useEffect(() => {
-    loadRecoveryCopies();
-  }, [loadRecoveryCopies, corruptValues]);
-
   if (copies.length === 0) return null;
 
-  const deleteCopy = () =>
-    deleteRecoveryCopy(keyToDelete).catch(() => onMessage('The copy could not be deleted.'));
+  function reportFailure(error) {
+    logError('deleteRecoveryCopy', error);
+    showMessage('The copy could not be deleted.');
+  }
+
+  function confirmDeletion(recoveryKey) {
+    openSheet(ConfirmationSheet, {
+      title: 'Delete this copy?',
+      message: 'It is the only record of the data that could not be read.',
+      confirmLabel: 'Delete',
+      onConfirm: () => deleteRecoveryCopy(recoveryKey).catch(reportFailure),
+    });
+  }
 
   return (
     <SettingsSection title="Recovered data">
@@ -51,20 +58,11 @@ export function RecoverySection({ onMessage }) {
             key={copy.recoveryKey}
             copy={copy}
             onShare={() => shareCopy(copy)}
-            onDelete={() => setKeyToDelete(copy.recoveryKey)}
+            onDelete={() => confirmDeletion(copy.recoveryKey)}
           />
         ))}
       </Card>
       <ErrorNotice message={errorMessage} />
-      {keyToDelete && (
-        <ConfirmationSheet
-          title="Delete this copy?"
-          message="It is the only record of the data that could not be read."
-          confirmLabel="Delete"
-          onConfirm={deleteCopy}
-          onClosed={() => setKeyToDelete(null)}
-        />
-      )}
     </SettingsSection>
   );
 }

@@ -8,18 +8,18 @@ import { Wordmark } from '../../components/Wordmark.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { useActions, useAppState } from '../../store/StoreContext.js';
 import { AppScreen } from '../shared/AppScreen.js';
+import { useOverlays } from '../shared/OverlayContext.js';
 import { RandomnessField } from '../shared/RandomnessField.js';
-import { attemptAction } from '../shared/ruleMessages.js';
 import { TeamCountField } from '../shared/TeamCountField.js';
-import { useSnackbar } from '../shared/useSnackbar.js';
 import { PlayerFileSection } from './PlayerFileSection.js';
 import { RecoverySection } from './RecoverySection.js';
 import { SettingsSection } from './SettingsSection.js';
 
-function DefaultsSection({ onMessage }) {
+function DefaultsSection() {
+  const { attemptAction } = useOverlays();
   const settings = useAppState((state) => state.settings);
   const { updateSettings } = useActions();
-  const changeSettings = (changes) => attemptAction(() => updateSettings(changes), onMessage);
+  const changeSettings = (changes) => attemptAction(() => updateSettings(changes));
 
   return (
     <SettingsSection title="Defaults">
@@ -34,7 +34,11 @@ function DefaultsSection({ onMessage }) {
         />
         <SwitchRow
           label="Player ratings in shared images"
-          description="When off, the group sees only names"
+          description={
+            settings.hideRatings
+              ? 'Left out for now, because ratings are hidden'
+              : 'When off, the image has names and team strengths'
+          }
           value={settings.showRatingsInImage}
           onChange={(showRatingsInImage) => changeSettings({ showRatingsInImage })}
         />
@@ -66,14 +70,13 @@ function AboutSection() {
 }
 
 export function SettingsScreen() {
-  const [message, showMessage] = useSnackbar();
   return (
-    <AppScreen hasTabBar message={message} header={<ScreenHeader title="Settings" />}>
+    <AppScreen hasTabBar header={<ScreenHeader title="Settings" />}>
       <ScreenScrollView>
         <Column gap="lg">
-          <PlayerFileSection onMessage={showMessage} />
-          <RecoverySection onMessage={showMessage} />
-          <DefaultsSection onMessage={showMessage} />
+          <PlayerFileSection />
+          <RecoverySection />
+          <DefaultsSection />
           <AboutSection />
         </Column>
       </ScreenScrollView>

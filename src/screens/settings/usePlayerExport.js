@@ -2,19 +2,20 @@ import { useState } from 'react';
 import { serializePlayerFile } from '../../features/playerFile/serializePlayerFile.js';
 import { useServices } from '../../services/ServicesContext.js';
 import { formatFileName } from '../shared/format.js';
+import { useOverlays } from '../shared/OverlayContext.js';
 import { useShareTask } from '../shared/useShareTask.js';
 import { ExportSheet } from './ExportSheet.js';
 
 const MIME_TYPE = 'application/json';
 
 /**
- * Returns { isExporting, retryExport, startExport, exportSheet }. retryExport is null unless the
- * last export failed. Where a directory picker exists, exportSheet offers it beside sharing.
+ * Returns { isExporting, retryExport, startExport }. retryExport is null unless the
+ * last export failed. Where a directory picker exists, a sheet offers it beside sharing.
  */
-export function usePlayerExport(players, showMessage) {
-  const { writeSharedFile, saveToDirectory } = useServices();
+export function usePlayerExport(players) {
+  const { openSheet, showMessage } = useOverlays();
+  const { writeSharedFile, saveToDirectory, logError } = useServices();
   const shareTask = useShareTask();
-  const [isChoosing, setIsChoosing] = useState(false);
   // Null while the last export was a share.
   const [saveStatus, setSaveStatus] = useState(null);
 
@@ -36,7 +37,8 @@ export function usePlayerExport(players, showMessage) {
       const isSaved = await saveToDirectory(fileName, MIME_TYPE, createFileText());
       if (isSaved) showMessage(`Saved ${fileName}`);
       setSaveStatus('idle');
-    } catch {
+    } catch (error) {
+      logError('saveToDirectory', error);
       setSaveStatus('failed');
     }
   }
@@ -47,13 +49,8 @@ export function usePlayerExport(players, showMessage) {
   return {
     isExporting: shareTask.isBusy || saveStatus === 'busy',
     retryExport: hasFailed ? repeatExport : null,
-    startExport: saveToDirectory ? () => setIsChoosing(true) : sharePlayers,
-    exportSheet: isChoosing && (
-      <ExportSheet
-        onShare={sharePlayers}
-        onSave={savePlayers}
-        onClosed={() => setIsChoosing(false)}
-      />
-    ),
+    startExport: saveToDirectory
+      ? () => openSheet(ExportSheet, { onShare: sharePlayers, onSave: savePlayers })
+      : sharePlayers,
   };
 }

@@ -3,7 +3,7 @@ import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { SliderField } from '../../components/SliderField.js';
 import { MAX_RATING, MIN_RATING, RATING_STEP } from '../../features/limits.js';
 
-const RATING_RANGE = { min: MIN_RATING, max: MAX_RATING, step: RATING_STEP };
+export const RATING_RANGE = { min: MIN_RATING, max: MAX_RATING, step: RATING_STEP };
 const ROLE_OPTIONS = [
   { value: false, label: 'Field', icon: FootprintsIcon },
   { value: true, label: 'Goalkeeper', icon: HandIcon },

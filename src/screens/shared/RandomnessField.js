@@ -6,8 +6,8 @@ const RANGE = { min: 0, max: MAX_RANDOMNESS, step: 5 };
 const SETTLE_DELAY_MS = 400;
 
 /**
- * Follows the finger by itself, and calls onChange once the value settles: on release, or after a
- * pause, since a screen reader's adjustments have no release.
+ * Keeps the dragged value in local state, and calls onChange on release or SETTLE_DELAY_MS after
+ * the last change, since a screen reader's adjustments have no release.
  */
 export function RandomnessField({ value, onChange }) {
   const [draftValue, setDraftValue] = useState(null);
@@ -24,12 +24,11 @@ export function RandomnessField({ value, onChange }) {
     return () => clearTimeout(timeout);
   }, [draftValue]);
 
-  const displayedValue = draftValue ?? value;
   return (
     <SliderField
       label="Randomness"
-      value={displayedValue}
-      valueText={`${displayedValue}%`}
+      value={draftValue ?? value}
+      unit="%"
       range={RANGE}
       endCaptions={['Fairest', 'Most mixed']}
       onChange={setDraftValue}

@@ -1,4 +1,5 @@
 import { MAX_MATCH_SIZE, MAX_ROSTER_SIZE, MIN_TEAM_SIZE } from '../../features/limits.js';
+import { MAX_LIST_LENGTH, MAX_LIST_NAME_COUNT } from '../../features/playerList/parsePlayerList.js';
 import { RuleError } from '../../features/RuleError.js';
 import { formatInteger } from './format.js';
 
@@ -6,11 +7,22 @@ export const DATA_NAME_BY_KEY = {
   players: 'players',
   setups: 'saved setups',
   currentSetup: 'current teams',
+  recentSplits: 'shuffle history',
   settings: 'settings',
 };
 
+export const TEAM_NAME_IN_USE_MESSAGE = 'Another team has this name.';
+
 const MESSAGE_BY_CODE = {
-  tooManyLocks: ({ teamName }) => `Too many locked players for ${teamName}`,
+  tooManyLocks: ({ teamName }) =>
+    `Too many locked players for ${teamName}. Unlock one of its players first.`,
+  teamNameInUse: () => TEAM_NAME_IN_USE_MESSAGE,
+  invalidValue: () => 'That value cannot be saved, so nothing was changed.',
+  noNames: () => 'No names found. Put each name on its own line, or separate them with commas.',
+  listTooLong: () =>
+    `This text is too long. A list can have up to ${formatInteger(MAX_LIST_LENGTH)} characters.`,
+  tooManyNames: ({ nameCount }) =>
+    `This list has ${formatInteger(nameCount)} names. Paste up to ${MAX_LIST_NAME_COUNT} at a time.`,
   teamTooSmall: ({ teamName }) => `${teamName} needs at least ${MIN_TEAM_SIZE} players.`,
   sizesTooUneven: ({ sizes }) =>
     `That would make it ${sizes.join(' v ')}. Teams can differ by 2 players at most, so swap instead.`,
@@ -23,13 +35,15 @@ const MESSAGE_BY_CODE = {
     `Your ${DATA_NAME_BY_KEY[key]} could not be loaded. Choose Retry or Start fresh before making changes.`,
 };
 
-/** Runs `action`. When a rule refuses it, passes the reason in the user's words to onRefused. */
-export function attemptAction(action, onRefused) {
+/** Returns whether `action` was accepted. onRefused receives a refusal in the user's words. */
+export function catchRefusal(action, onRefused) {
   try {
     action();
+    return true;
   } catch (error) {
     if (!(error instanceof RuleError)) throw error;
     onRefused(MESSAGE_BY_CODE[error.code](error.details));
+    return false;
   }
 }
 

@@ -9,10 +9,10 @@ export function useRecoveryShare() {
   const { readRecoveryCopy } = useActions();
   const { shareCreatedFile, hasFailed } = useShareTask();
 
-  function shareCopy({ sourceKey, recoveryKey, rawValue }) {
+  function shareCopy({ sourceKey, recoveryKey }) {
     const fileName = formatFileName(`recovered-${sourceKey}`, 'txt');
     return shareCreatedFile(
-      async () => writeSharedFile(fileName, rawValue ?? (await readRecoveryCopy(recoveryKey))),
+      async () => writeSharedFile(fileName, await readRecoveryCopy(recoveryKey)),
       'text/plain',
     );
   }

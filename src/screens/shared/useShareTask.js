@@ -10,7 +10,7 @@ const SHARE_SHEET_TIMEOUT_MS = 2000;
  * does not say whether the user cancelled.
  */
 export function useShareTask() {
-  const { shareFile } = useServices();
+  const { shareFile, logError } = useServices();
   const [status, setStatus] = useState('idle');
   const latestAttemptRef = useRef(0);
 
@@ -18,17 +18,19 @@ export function useShareTask() {
     if (status === 'busy') return;
     latestAttemptRef.current += 1;
     const attempt = latestAttemptRef.current;
-    const finish = (newStatus) => attempt === latestAttemptRef.current && setStatus(newStatus);
+    const finishAttempt = (newStatus) =>
+      attempt === latestAttemptRef.current && setStatus(newStatus);
 
     let timeout;
     setStatus('busy');
     try {
       const fileUri = await createFile();
-      timeout = setTimeout(() => finish('idle'), SHARE_SHEET_TIMEOUT_MS);
+      timeout = setTimeout(() => finishAttempt('idle'), SHARE_SHEET_TIMEOUT_MS);
       await shareFile(fileUri, mimeType);
-      finish('idle');
-    } catch {
-      finish('failed');
+      finishAttempt('idle');
+    } catch (error) {
+      logError(`Sharing ${mimeType}`, error);
+      finishAttempt('failed');
     } finally {
       clearTimeout(timeout);
     }

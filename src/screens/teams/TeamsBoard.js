@@ -1,29 +1,44 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '../../components/Stack.js';
 import { useScreenSize } from '../../components/useScreenSize.js';
 import { createLineups } from '../../features/setups/lineup.js';
-import { hasLocks } from '../../features/setups/setup.js';
+import { suggestEdit } from '../../features/setups/suggestEdit.js';
+import { selectShowsRatings } from '../../store/selectors.js';
+import { useAppState } from '../../store/StoreContext.js';
+import { spacing } from '../../theme/layout.js';
 import { BalanceCard } from './board/BalanceCard.js';
+import { SuggestionRow } from './board/SuggestionRow.js';
 import { TeamGrid } from './board/TeamGrid.js';
 
-function describeProof(setup) {
-  if (!setup.isMinimumGap) return null;
-  return hasLocks(setup) ? 'No fairer split exists with these locks' : 'No fairer split exists';
-}
+/** The header, the balance card, two bands and the footer. Two pitches share the rest. */
+const FIXED_HEIGHT = 335;
 
-export function TeamsBoard({ setup, view, onTeamPress, onPlayerPress }) {
+export function TeamsBoard({ setup, view, onSuggestionPress, ...gridProps }) {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const { isNarrow } = useScreenSize();
-  const { balance, lineups } = createLineups(setup, { isRanked: true });
+  const showsRatings = useAppState(selectShowsRatings);
+  // On the pitch, an order by rating would read as defense and attack.
+  const { balance, lineups } = createLineups(setup, { isRanked: showsRatings && view === 'list' });
+  const suggestion = suggestEdit(setup);
 
   return (
-    <>
-      <BalanceCard balance={balance} lineups={lineups} proofText={describeProof(setup)} />
+    <Column gap="sm">
+      <BalanceCard setup={setup} balance={balance}>
+        {suggestion && (
+          <SuggestionRow suggestion={suggestion} onPress={() => onSuggestionPress(suggestion)} />
+        )}
+      </BalanceCard>
       <TeamGrid
         lineups={lineups}
         view={view}
-        columnCount={view === 'pitch' || isNarrow ? 1 : 2}
-        showsRatings
-        onTeamPress={onTeamPress}
-        onPlayerPress={onPlayerPress}
+        width={width - 2 * spacing.lg}
+        isStacked={view === 'pitch' || isNarrow}
+        pitchHeight={(height - insets.top - insets.bottom - FIXED_HEIGHT) / 2}
+        showsRatings={showsRatings}
+        {...gridProps}
       />
-    </>
+    </Column>
   );
 }

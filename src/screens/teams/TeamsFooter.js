@@ -4,11 +4,12 @@ import { ShareIcon, ShuffleIcon, UndoIcon } from '../../components/icons.js';
 import { Notice } from '../../components/Notice.js';
 import { Row } from '../../components/Stack.js';
 import { useScreenSize } from '../../components/useScreenSize.js';
+import { selectCanUndo } from '../../store/selectors.js';
 import { useAppState } from '../../store/StoreContext.js';
 import { sizes } from '../../theme/layout.js';
 
 export function TeamsFooter({ imageShare, onUndo, onShuffle }) {
-  const canUndo = useAppState((state) => state.previousSetup !== null);
+  const canUndo = useAppState(selectCanUndo);
   const showsIcons = !useScreenSize().isNarrow;
 
   return (
@@ -26,6 +27,7 @@ export function TeamsFooter({ imageShare, onUndo, onShuffle }) {
           icon={UndoIcon}
           size={sizes.button}
           isDisabled={!canUndo}
+          isRepeatable
           onPress={onUndo}
         />
         <ActionButton
@@ -33,6 +35,7 @@ export function TeamsFooter({ imageShare, onUndo, onShuffle }) {
           variant="secondary"
           icon={showsIcons && ShuffleIcon}
           flex={3}
+          isRepeatable
           onPress={onShuffle}
         />
         <ActionButton

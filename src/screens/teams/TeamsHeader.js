@@ -1,32 +1,66 @@
+import { AppText, Caption } from '../../components/AppText.js';
 import { IconButton } from '../../components/IconButton.js';
 import { BookmarkIcon, ListIcon, ShirtIcon } from '../../components/icons.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
-import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { Row } from '../../components/Stack.js';
 import { TextButton } from '../../components/TextButton.js';
 import { useScreenSize } from '../../components/useScreenSize.js';
+import { fitsPitch, MAX_PITCH_TEAM_SIZE } from '../../features/setups/lineup.js';
+import { calculateSetupBalance } from '../../features/setups/setup.js';
+import { selectSaveTime } from '../../store/selectors.js';
+import { useActions, useAppState } from '../../store/StoreContext.js';
+import { formatSaveStatus, joinDetails } from '../shared/format.js';
+import { formatSizes } from '../shared/formatBalance.js';
+import { useOverlays } from '../shared/OverlayContext.js';
+import { RatingsToggle } from '../shared/RatingsToggle.js';
 
-const VIEW_OPTIONS = [
-  { value: 'list', label: 'List view', icon: ListIcon },
-  { value: 'pitch', label: 'Pitch view', icon: ShirtIcon },
-];
+function ViewToggle({ setup, view }) {
+  const { updateSettings } = useActions();
+  const { attemptAction, showMessage } = useOverlays();
+  const isList = view === 'list';
 
-/** `view` is null when there is no choice of view. */
-export function TeamsHeader({ view, onBack, onViewChange, onSave }) {
-  const SaveButton = useScreenSize().isNarrow ? IconButton : TextButton;
+  function toggleView() {
+    if (fitsPitch(setup))
+      attemptAction(() => updateSettings({ teamsView: isList ? 'pitch' : 'list' }));
+    else
+      showMessage(
+        `The pitch has room for ${MAX_PITCH_TEAM_SIZE} players a team, so these teams show as a list.`,
+      );
+  }
+
   return (
-    <ScreenHeader title="Teams" onBack={onBack}>
-      <Row>
-        {view && (
-          <SegmentedControl
-            label="View"
-            isIconOnly
-            options={VIEW_OPTIONS}
-            value={view}
-            onChange={onViewChange}
-          />
-        )}
-        <SaveButton label="Save" icon={BookmarkIcon} onPress={onSave} />
+    <IconButton
+      label={isList ? 'Pitch view' : 'List view'}
+      icon={isList ? ShirtIcon : ListIcon}
+      variant={fitsPitch(setup) ? 'accent' : 'subtle'}
+      onPress={toggleView}
+    />
+  );
+}
+
+export function TeamsHeader({ setup, view, onBack, onSave }) {
+  const saveTime = useAppState((state) => selectSaveTime(state, setup));
+  const SaveButton = useScreenSize().isNarrow ? IconButton : TextButton;
+  const details = joinDetails(
+    formatSizes(calculateSetupBalance(setup)),
+    formatSaveStatus(saveTime),
+  );
+  const title = setup.title && (
+    <AppText variant="teamName" role="heading" numberOfLines={1}>
+      {setup.title}
+    </AppText>
+  );
+
+  return (
+    <ScreenHeader
+      title={title || 'Teams'}
+      subtitle={<Caption numberOfLines={2}>{details}</Caption>}
+      onBack={onBack}
+    >
+      <Row gap="none">
+        <RatingsToggle />
+        <ViewToggle setup={setup} view={view} />
+        <SaveButton label="Save" icon={BookmarkIcon} variant="accent" onPress={onSave} />
       </Row>
     </ScreenHeader>
   );

@@ -1,118 +1,130 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { SlidersHorizontalIcon, UserPlusIcon } from '../../components/icons.js';
 import { ScreenScrollView } from '../../components/ScreenFrame.js';
 import { Column, Row } from '../../components/Stack.js';
 import { TextButton } from '../../components/TextButton.js';
 import { fitsPitch } from '../../features/setups/lineup.js';
+import { listMovedPlayerIds } from '../../features/setups/setup.js';
 import { useServices } from '../../services/ServicesContext.js';
+import { selectShownSetup } from '../../store/selectors.js';
 import { useActions, useAppState } from '../../store/StoreContext.js';
 import { AppScreen } from '../shared/AppScreen.js';
-import { attemptAction } from '../shared/ruleMessages.js';
-import { useSnackbar } from '../shared/useSnackbar.js';
+import { useOverlays } from '../shared/OverlayContext.js';
 import { useImageShare } from './image/useImageShare.js';
 import { LatePlayerSheet } from './sheets/LatePlayerSheet.js';
 import { PlayerActionSheet } from './sheets/PlayerActionSheet.js';
 import { RandomnessSheet } from './sheets/RandomnessSheet.js';
 import { SaveSetupSheet } from './sheets/SaveSetupSheet.js';
 import { TeamStyleSheet } from './sheets/TeamStyleSheet.js';
-import { describeShuffleResult, describeUnchangedShuffle } from './shuffleMessages.js';
 import { TeamsBoard } from './TeamsBoard.js';
 import { TeamsFooter } from './TeamsFooter.js';
 import { TeamsHeader } from './TeamsHeader.js';
+import { describeMove, describeRepeat, describeShuffleResult } from './teamsMessages.js';
+import { useEditReport } from './useEditReport.js';
 
-const SHEET_BY_NAME = {
-  latePlayer: LatePlayerSheet,
-  playerAction: PlayerActionSheet,
-  randomness: RandomnessSheet,
-  saveSetup: SaveSetupSheet,
-  teamStyle: TeamStyleSheet,
-};
-
-export function TeamsScreen({ navigation }) {
+function ShownTeams({ setup, isRepeatedDraw, onBack }) {
   const { playHaptic } = useServices();
-  const { shuffleCurrentSetup, undoSetupChange, updateSettings } = useActions();
-  const setup = useAppState((state) => state.currentSetup);
+  const { editSetup, shuffleTeams, undoSetupChange } = useActions();
+  const { openSheet, attemptAction } = useOverlays();
+  const { highlightedIds, reportEdit } = useEditReport();
   const preferredView = useAppState((state) => state.settings.teamsView);
   const view = fitsPitch(setup) ? preferredView : 'list';
   const imageShare = useImageShare(setup, view);
-  const [message, showMessage] = useSnackbar();
-  const [activeSheet, setActiveSheet] = useState(null); // { name, props }
-  const Sheet = SHEET_BY_NAME[activeSheet?.name];
 
-  function openSheet(name, props) {
-    showMessage(null);
-    setActiveSheet({ name, props });
+  const openLatePlayer = () => openSheet(LatePlayerSheet, { onEdited: reportEdit });
+  const openTeam = (teamIndex) => openSheet(TeamStyleSheet, { setup, teamIndex });
+  const openPlayer = (playerId) =>
+    openSheet(PlayerActionSheet, {
+      setup,
+      playerId,
+      onEdited: reportEdit,
+      onReplace: openLatePlayer,
+    });
+
+  function reportRepeat({ text, offersRandomness }, onShuffle) {
+    const onPress = () => openSheet(RandomnessSheet, { onShuffle });
+    reportEdit({ text, action: offersRandomness ? { label: 'Randomness', onPress } : undefined });
   }
 
-  const openTeam = (teamIndex) => openSheet('teamStyle', { teamIndex });
-  const openPlayer = (playerId) => openSheet('playerAction', { playerId });
-  const openRandomness = () => openSheet('randomness');
+  function shuffleAndReport() {
+    attemptAction(() => {
+      const result = shuffleTeams();
+      playHaptic();
+      if (result.isRepeat || !result.isChanged) {
+        reportRepeat(describeRepeat(result.setup, result), shuffleAndReport);
+      } else {
+        reportEdit({ text: null });
+        AccessibilityInfo.announceForAccessibility(describeShuffleResult(result.setup));
+      }
+    });
+  }
 
-  function shuffleTeams() {
-    const { setup: shuffledSetup, isChanged } = shuffleCurrentSetup();
-    playHaptic();
-    if (isChanged) {
-      showMessage(null);
-      AccessibilityInfo.announceForAccessibility(describeShuffleResult(shuffledSetup));
-    } else {
-      const action = { label: 'Randomness', onPress: openRandomness };
-      showMessage(describeUnchangedShuffle(shuffledSetup), action);
-    }
+  const reportRepeatedDraw = useEffectEvent(() =>
+    reportRepeat(describeRepeat(setup), shuffleAndReport),
+  );
+  useEffect(() => {
+    if (isRepeatedDraw) reportRepeatedDraw();
+  }, [isRepeatedDraw]);
+
+  function applySuggestion({ player, team, partner, setup: editedSetup }) {
+    if (!attemptAction(() => editSetup(editedSetup))) return;
+    reportEdit({
+      text: describeMove(player, team, partner),
+      playerIds: listMovedPlayerIds(setup, editedSetup),
+    });
   }
 
   function undoChange() {
-    undoSetupChange();
-    showMessage('Change undone');
-  }
-
-  function changeView(teamsView) {
-    attemptAction(() => updateSettings({ teamsView }), showMessage);
+    if (attemptAction(undoSetupChange)) reportEdit({ text: 'Change undone' });
   }
 
   return (
     <Column fills>
       {imageShare.imageElement}
       <AppScreen
-        message={message}
         header={
           <TeamsHeader
-            view={fitsPitch(setup) ? view : null}
-            onBack={navigation.goBack}
-            onViewChange={changeView}
-            onSave={() => openSheet('saveSetup')}
+            setup={setup}
+            view={view}
+            onBack={onBack}
+            onSave={() => openSheet(SaveSetupSheet, { setup })}
           />
         }
         footer={
-          <TeamsFooter imageShare={imageShare} onUndo={undoChange} onShuffle={shuffleTeams} />
+          <TeamsFooter imageShare={imageShare} onUndo={undoChange} onShuffle={shuffleAndReport} />
         }
       >
         <ScreenScrollView>
-          <TeamsBoard setup={setup} view={view} onTeamPress={openTeam} onPlayerPress={openPlayer} />
+          <TeamsBoard
+            setup={setup}
+            view={view}
+            highlightedIds={highlightedIds}
+            onSuggestionPress={applySuggestion}
+            onTeamPress={openTeam}
+            onPlayerPress={openPlayer}
+          />
           <Row isSpread style={styles.links}>
-            <TextButton
-              label="Add a late player"
-              icon={UserPlusIcon}
-              onPress={() => openSheet('latePlayer')}
-            />
+            <TextButton label="Add a late player" icon={UserPlusIcon} onPress={openLatePlayer} />
             <TextButton
               label={`Randomness ${setup.randomness}%`}
               icon={SlidersHorizontalIcon}
-              onPress={openRandomness}
+              onPress={() => openSheet(RandomnessSheet, { onShuffle: shuffleAndReport })}
             />
           </Row>
         </ScreenScrollView>
       </AppScreen>
-      {Sheet && (
-        <Sheet
-          onShuffle={shuffleTeams}
-          setup={setup}
-          onMessage={showMessage}
-          onClosed={() => setActiveSheet(null)}
-          {...activeSheet.props}
-        />
-      )}
     </Column>
+  );
+}
+
+/** The route's isRepeat says that Generate found no new teams. */
+export function TeamsScreen({ navigation, route }) {
+  const setup = useAppState(selectShownSetup);
+  // A viewed setup can be deleted from the list while this screen slides out.
+  if (!setup) return null;
+  return (
+    <ShownTeams setup={setup} isRepeatedDraw={route.params?.isRepeat} onBack={navigation.goBack} />
   );
 }
 

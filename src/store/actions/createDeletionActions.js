@@ -1,33 +1,47 @@
+// A deleted player or saved setup leaves the state at once and waits in pendingDeletion, which is
+// null or { players, setups }. It leaves storage when the deletion completes.
 import { insertByName } from '../../features/players/sortPlayers.js';
 
 const UNDO_TIMEOUT_MS = 5000;
 
-/**
- * A deleted player or saved setup leaves the state at once and waits in pendingDeletion. It leaves
- * storage when the deletion completes.
- */
+/** Returns the pending entries of `key`, except one that has been saved again under its id. */
+function listRestorableEntries(state, key) {
+  const entries = state.pendingDeletion?.[key] ?? [];
+  return entries.filter((entry) => state[key].every(({ id }) => id !== entry.id));
+}
+
+/** Returns the value to write for `key`. An entry stays stored while its deletion can be undone. */
+export function getStoredValue(state, key) {
+  const entries = listRestorableEntries(state, key);
+  return entries.length > 0 ? [...state[key], ...entries] : state[key];
+}
+
 export function createDeletionActions({ getState, setState, applyChanges, writer }) {
   let completionTimeout;
 
-  /** With `key`, completes only a deletion from that key. */
-  function completeDeletion(key) {
+  function completeDeletion() {
     const { pendingDeletion } = getState();
-    if (!pendingDeletion || (key && key !== pendingDeletion.key)) return;
+    if (!pendingDeletion) return;
     clearTimeout(completionTimeout);
     setState({ pendingDeletion: null });
-    writer.scheduleWrite(pendingDeletion.key);
+    const changedKeys = Object.keys(pendingDeletion).filter(
+      (key) => pendingDeletion[key].length > 0,
+    );
+    changedKeys.forEach(writer.scheduleWrite);
   }
 
+  /** Joins the pending deletion, if any, and restarts its timeout. */
   function startDeletion(key, id) {
-    const entries = getState()[key];
-    const entry = entries.find((candidate) => candidate.id === id);
+    const state = getState();
+    const entry = state[key].find((candidate) => candidate.id === id);
     if (!entry) return;
-    completeDeletion();
+    const pending = state.pendingDeletion ?? { players: [], setups: [] };
     applyChanges({
-      [key]: entries.filter((candidate) => candidate !== entry),
-      pendingDeletion: { key, entry },
+      [key]: state[key].filter((candidate) => candidate !== entry),
+      pendingDeletion: { ...pending, [key]: [...listRestorableEntries(state, key), entry] },
     });
-    completionTimeout = setTimeout(() => completeDeletion(), UNDO_TIMEOUT_MS);
+    clearTimeout(completionTimeout);
+    completionTimeout = setTimeout(completeDeletion, UNDO_TIMEOUT_MS);
   }
 
   return {
@@ -36,12 +50,13 @@ export function createDeletionActions({ getState, setState, applyChanges, writer
     deleteSavedSetup: (setupId) => startDeletion('setups', setupId),
 
     undoDeletion() {
-      const { pendingDeletion, players, setups } = getState();
-      if (!pendingDeletion) return;
+      const state = getState();
+      applyChanges({
+        players: listRestorableEntries(state, 'players').reduce(insertByName, state.players),
+        setups: getStoredValue(state, 'setups'),
+        pendingDeletion: null,
+      });
       clearTimeout(completionTimeout);
-      const { key, entry } = pendingDeletion;
-      const entries = key === 'players' ? insertByName(players, entry) : [...setups, entry];
-      applyChanges({ [key]: entries, pendingDeletion: null });
     },
   };
 }

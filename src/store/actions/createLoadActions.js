@@ -1,89 +1,57 @@
-import { getSchemaVersion } from '../persistence/migrations.js';
-import { parseSchemaVersion, parseStoredValue } from '../persistence/parseStoredValue.js';
-import { createRecoveryKey } from '../persistence/recoveryKeys.js';
-import { DEFAULT_VALUES, STORAGE_KEYS } from '../persistence/storedSchemas.js';
+import { createReader } from '../persistence/createReader.js';
+import { parseStoredValues } from '../persistence/parseStoredValues.js';
+import { createRecoveryKey, listRecoveryCopies } from '../persistence/recoveryKeys.js';
 
-/** Returns a Map from each key to its raw value or null. A key whose read fails is left out. */
-async function readRawValues(storage, keys) {
-  const results = await Promise.allSettled(keys.map(async (key) => storage.getItem(key)));
-  return new Map(
-    results.flatMap(({ status, value }, index) =>
-      status === 'fulfilled' ? [[keys[index], value]] : [],
-    ),
-  );
-}
+export function createLoadActions({ getState, setState, writer, storage, migrations, logError }) {
+  const { listedKeys, rawValueByKey, readMissingKeys } = createReader(storage, logError);
+  const isLoaded = () => getState().unreadKeys.length === 0;
 
-export function createLoadActions({ getState, setState, writer, storage, migrations }) {
-  const schemaVersion = getSchemaVersion(migrations);
-
-  function loadRawValue(key, rawValue, { storedVersion, isVersionKnown }) {
-    const { value, isCorrupt } = parseStoredValue(key, rawValue, storedVersion, migrations);
-    setState({ [key]: value, unreadKeys: getState().unreadKeys.filter((other) => other !== key) });
-
-    if (isCorrupt) {
-      const recoveryKey = createRecoveryKey(key, new Date().toISOString());
-      const corruptValue = { sourceKey: key, recoveryKey, rawValue };
-      writer.requireRecoveryCopy(corruptValue);
-      // Without the settings, a value of a newer schema is indistinguishable from a corrupt one.
-      if (isVersionKnown) writer.scheduleWrite(key);
-      setState({ corruptValues: [...getState().corruptValues, corruptValue] });
-    }
+  function describeCorruptValue(sourceKey, value) {
+    const createdAt = new Date().toISOString();
+    return {
+      sourceKey,
+      createdAt,
+      recoveryKey: createRecoveryKey(sourceKey, createdAt),
+      rawValue: rawValueByKey.get(sourceKey),
+      loadedCount: Array.isArray(value) ? value.length : 0,
+    };
   }
 
-  /** Stores the current schemaVersion once every other key is stored in that version. */
-  async function completeMigration() {
-    const { settings, unreadKeys } = getState();
-    if (settings.schemaVersion === schemaVersion || unreadKeys.length > 0) return;
-
-    const isStored = (key) => getState()[key] !== DEFAULT_VALUES[key];
-    STORAGE_KEYS.filter(isStored).forEach(writer.scheduleWrite);
-    if (!(await writer.flush())) return;
-
-    setState({ settings: { ...getState().settings, schemaVersion } });
-    writer.scheduleWrite('settings');
-  }
-
-  function loadRawValues(rawValueByKey) {
-    const storedVersion = rawValueByKey.has('settings')
-      ? parseSchemaVersion(rawValueByKey.get('settings'))
-      : getState().settings.schemaVersion;
-    if (storedVersion > schemaVersion) {
+  /** Shows what has been read. Nothing is written, not even a repair, until that is everything. */
+  function loadReadValues() {
+    const result = parseStoredValues(rawValueByKey, migrations, logError);
+    if (!result) {
       setState({ loadStatus: 'newerSchema' });
-      return undefined;
+      return;
     }
+    const { values, unreadKeys, corruptKeys, migratedKeys } = result;
+    const recoveryCopies = listRecoveryCopies([...listedKeys]);
+    setState({ ...values, unreadKeys, recoveryCopies, loadStatus: 'ready' });
+    if (!isLoaded()) return;
 
-    const isVersionKnown =
-      rawValueByKey.has('settings') || !getState().unreadKeys.includes('settings');
-    for (const [key, rawValue] of rawValueByKey)
-      loadRawValue(key, rawValue, { storedVersion, isVersionKnown });
-    setState({ loadStatus: 'ready' });
-    return completeMigration();
+    const corruptValues = corruptKeys.map((key) => describeCorruptValue(key, values[key]));
+    setState({ corruptValues });
+    corruptValues.forEach(writer.scheduleRecovery);
+    migratedKeys.forEach(writer.scheduleWrite);
+    rawValueByKey.clear();
   }
 
   return {
+    /** Reads the keys that have not been read yet. Resolves to whether all are now loaded. */
     async loadStoredData() {
-      await loadRawValues(await readRawValues(storage, STORAGE_KEYS));
+      await readMissingKeys();
+      // An earlier call or resetUnreadKeys may have finished meanwhile, and changes followed it.
+      if (!isLoaded()) loadReadValues();
+      return isLoaded();
     },
 
-    /** Reads the unread keys again. Resolves to whether all keys are now loaded. */
-    async retryLoad() {
-      const rawValueByKey = await readRawValues(storage, getState().unreadKeys);
-      // On iOS, a key whose read failed reads as null afterwards, so null does not mean empty.
-      const isUsable = ([key, rawValue]) =>
-        rawValue !== null && getState().unreadKeys.includes(key);
-      await loadRawValues(new Map([...rawValueByKey].filter(isUsable)));
-      return getState().unreadKeys.length === 0;
-    },
-
-    /** Gives up the values that could not be read and stores defaults in their place. */
-    async startFresh() {
+    /** Discards the values that could not be loaded, and stores defaults under their keys. */
+    resetUnreadKeys() {
       const { unreadKeys } = getState();
-      await loadRawValues(
-        new Map(unreadKeys.map((key) => [key, JSON.stringify(DEFAULT_VALUES[key])])),
-      );
-      unreadKeys.forEach(writer.scheduleWrite);
+      if (isLoaded()) return;
+      for (const key of unreadKeys) rawValueByKey.set(key, null);
+      loadReadValues();
+      if (isLoaded()) unreadKeys.forEach(writer.scheduleWrite);
     },
-
-    flushWrites: writer.flush,
   };
 }

@@ -1,71 +1,73 @@
-import * as v from 'valibot';
-import { mergePlayers } from '../../features/playerFile/mergePlayers.js';
 import { playerFieldsSchema } from '../../features/players/playerSchema.js';
-import { validateRosterSize } from '../../features/players/roster.js';
+import { changeAvailability } from '../../features/players/roster.js';
 import { insertByName } from '../../features/players/sortPlayers.js';
+import { parseValue } from '../../features/RuleError.js';
 import { addLatePlayer } from '../../features/setups/changeAttendance.js';
 import { findTeamOfPlayer } from '../../features/setups/setup.js';
-import { validateStoredSize } from '../persistence/createChangeApplier.js';
+import { updateSnapshots } from '../../features/setups/updateSnapshots.js';
+import { selectShownSetup, selectViewedSetup } from '../selectors.js';
+import { buildEditChanges, buildPermanentChanges } from '../setupChanges.js';
 
-export function createPlayerActions({ getState, applyChanges, createId }, completeDeletion) {
+export function createPlayerActions({ getState, applyChanges, createId }) {
   /** Returns the player with `fields` applied, new when playerId is undefined, and the roster. */
-  function buildPlayerChange(fields, playerId) {
+  function buildPlayer(fields, playerId) {
     const { players } = getState();
     const timestamp = new Date().toISOString();
     const existingPlayer = players.find((player) => player.id === playerId);
     const player = {
       ...(existingPlayer ?? { id: createId(), createdAt: timestamp }),
-      ...v.parse(playerFieldsSchema, fields),
+      ...parseValue(playerFieldsSchema, fields, 'fields'),
       updatedAt: timestamp,
     };
     const otherPlayers = players.filter((other) => other !== existingPlayer);
-    validateRosterSize(otherPlayers.length + 1);
     return { player, players: insertByName(otherPlayers, player) };
   }
 
-  function applyRosterChanges(changes) {
-    const isGrowing = changes.players.length > getState().players.length;
-    validateStoredSize('players', changes.players);
-    applyChanges(changes);
-    // Restoring a deleted player now could pass the roster limit.
-    if (isGrowing) completeDeletion('players');
+  function addToMatch(player, players) {
+    const setup = addLatePlayer(selectShownSetup(getState()), player);
+    applyChanges({ players, ...buildEditChanges(getState(), setup, { playerId: player.id }) });
+    return { player, team: findTeamOfPlayer(setup, player.id) };
   }
 
   return {
-    /** Adds a player, or updates the one with playerId. Returns the player. */
-    savePlayer(fields, playerId) {
-      const { player, players } = buildPlayerChange(fields, playerId);
-      applyRosterChanges({ players });
+    /**
+     * Adds a player, or updates the one with playerId, in the current teams too. With isFromTeams,
+     * the update also counts as an edit of a viewed setup. Returns the player.
+     */
+    savePlayer(fields, playerId, { isFromTeams = false } = {}) {
+      const { player, players } = buildPlayer(fields, playerId);
+      const updateSetup = (setup) => updateSnapshots(setup, [player]);
+      const changes = { players, ...buildPermanentChanges(getState(), updateSetup) };
+
+      const viewedSetup = isFromTeams && selectViewedSetup(getState());
+      if (viewedSetup && updateSetup(viewedSetup) !== viewedSetup) {
+        const state = { ...getState(), ...changes };
+        Object.assign(changes, buildEditChanges(state, updateSetup(viewedSetup)));
+      }
+      applyChanges(changes);
       return player;
     },
 
-    /** Saves the player as available and adds them to the current setup. Returns { player, team }. */
-    saveLatePlayer(fields, playerId) {
-      const { player, players } = buildPlayerChange({ ...fields, available: true }, playerId);
-      const previousSetup = getState().currentSetup;
-      const currentSetup = addLatePlayer(previousSetup, player);
-      applyRosterChanges({ players, currentSetup, previousSetup });
-      return { player, team: findTeamOfPlayer(currentSetup, player.id) };
+    /** Adds a new player to the roster and the shown setup. Returns { player, team }. */
+    addNewLatePlayer(fields) {
+      const { player, players } = buildPlayer({ ...fields, available: true });
+      return addToMatch(player, players);
+    },
+
+    /** Selects a roster player and adds them to the shown setup. Returns { player, team }. */
+    addRosterLatePlayer(player) {
+      const timestamp = new Date().toISOString();
+      return addToMatch(
+        player,
+        changeAvailability(getState().players, [player.id], true, timestamp),
+      );
     },
 
     setAvailability(playerIds, available) {
-      const ids = new Set(playerIds);
-      const updatedAt = new Date().toISOString();
-      const players = getState().players.map((player) =>
-        player.available !== available && ids.has(player.id)
-          ? { ...player, available, updatedAt }
-          : player,
-      );
-      applyChanges({ players });
-    },
-
-    importPlayers(importedPlayers, { replaceRoster }) {
-      const roster = replaceRoster ? [] : getState().players;
       const timestamp = new Date().toISOString();
-      applyRosterChanges({
-        players: mergePlayers(roster, importedPlayers, { createId, timestamp }),
+      applyChanges({
+        players: changeAvailability(getState().players, playerIds, available, timestamp),
       });
-      completeDeletion();
     },
   };
 }

@@ -1,30 +1,30 @@
-import { listRecoveryCopies } from '../persistence/recoveryKeys.js';
+import { validateLoaded } from '../persistence/createChangeApplier.js';
 
-export function createRecoveryActions({ getState, setState, writer, storage }) {
-  async function loadRecoveryCopies() {
-    await writer.flush();
-    // The copies stay stored when listing them fails, and the next call lists them again.
-    const storageKeys = await storage.getAllKeys().catch(() => null);
-    if (storageKeys) setState({ recoveryCopies: listRecoveryCopies(storageKeys) });
-  }
+export function createRecoveryActions({ getState, setState, storage }) {
+  const omitKey = (items, recoveryKey) => items.filter((item) => item.recoveryKey !== recoveryKey);
 
   function dismissCorruptValue(recoveryKey) {
-    const corruptValues = getState().corruptValues.filter(
-      (value) => value.recoveryKey !== recoveryKey,
-    );
-    setState({ corruptValues });
+    setState({ corruptValues: omitKey(getState().corruptValues, recoveryKey) });
   }
 
   return {
-    loadRecoveryCopies,
     dismissCorruptValue,
 
-    readRecoveryCopy: (recoveryKey) => storage.getItem(recoveryKey),
+    /** Resolves to the raw text. A copy from this run is in memory, so it needs no stored one. */
+    async readRecoveryCopy(recoveryKey) {
+      const corruptValue = getState().corruptValues.find(
+        (item) => item.recoveryKey === recoveryKey,
+      );
+      const rawValue = corruptValue?.rawValue ?? (await storage.getItem(recoveryKey));
+      if (rawValue === null) throw new Error(`recoveryKey ${recoveryKey} has no stored value`);
+      return rawValue;
+    },
 
     async deleteRecoveryCopy(recoveryKey) {
+      validateLoaded(getState());
       await storage.removeItem(recoveryKey);
       dismissCorruptValue(recoveryKey);
-      await loadRecoveryCopies();
+      setState({ recoveryCopies: omitKey(getState().recoveryCopies, recoveryKey) });
     },
   };
 }

@@ -1,49 +1,46 @@
-import { STORAGE_KEYS } from './storedSchemas.js';
-
-/** Returns the value to store for `key`. An entry stays stored while its deletion can be undone. */
-function getStoredValue(state, key) {
-  const { pendingDeletion } = state;
-  return pendingDeletion?.key === key ? [...state[key], pendingDeletion.entry] : state[key];
-}
+import { STORAGE_KEYS } from './storedKeys.js';
 
 /**
- * Returns the only code that writes the store's keys. Writes run one at a time, always with the
- * latest state. A key whose write fails stays dirty and is retried with the next flush.
+ * Returns the only code that writes the store's keys. Writes run one at a time, in the order of
+ * STORAGE_KEYS and with the latest value from getStoredValue(state, key). A failure leaves that key
+ * and all later ones dirty, so `settings` never gets ahead of the data that it describes.
  */
-export function createWriter({ getState, setState }, storage) {
+export function createWriter({ getState, setState }, storage, getStoredValue, logError) {
   const dirtyKeys = new Set();
   const pendingCopyByKey = new Map();
   let lastFlush = Promise.resolve();
   let flushTimeout;
 
+  async function writeRecoveryCopy({ rawValue, sourceKey, recoveryKey, createdAt }) {
+    await storage.setItem(recoveryKey, rawValue);
+    pendingCopyByKey.delete(sourceKey);
+    const copy = { sourceKey, recoveryKey, createdAt };
+    setState({ recoveryCopies: [...getState().recoveryCopies, copy] });
+  }
+
+  /** Resolves to whether the key is stored. */
   async function writeKey(key) {
-    const copy = pendingCopyByKey.get(key);
-    if (copy) {
-      await storage.setItem(copy.recoveryKey, copy.rawValue);
-      pendingCopyByKey.delete(key);
+    if (!dirtyKeys.delete(key)) return true;
+    try {
+      if (pendingCopyByKey.has(key)) await writeRecoveryCopy(pendingCopyByKey.get(key));
+      await storage.setItem(key, JSON.stringify(getStoredValue(getState(), key)));
+      return true;
+    } catch (error) {
+      logError(`setItem(${key})`, error);
+      dirtyKeys.add(key);
+      return false;
     }
-    await storage.setItem(key, JSON.stringify(getStoredValue(getState(), key)));
   }
 
   async function writeDirtyKeys() {
-    if (getState().loadStatus === 'newerSchema') return false;
-
-    let hasWriteError = false;
-    for (const key of STORAGE_KEYS) {
-      if (!dirtyKeys.delete(key)) continue;
-      try {
-        await writeKey(key);
-      } catch {
-        dirtyKeys.add(key);
-        hasWriteError = true;
-      }
-    }
-    if (hasWriteError !== getState().hasWriteError) setState({ hasWriteError });
-    return !hasWriteError;
+    let isStored = true;
+    for (const key of STORAGE_KEYS) isStored &&= await writeKey(key);
+    if (getState().hasWriteError === isStored) setState({ hasWriteError: !isStored });
+    return isStored;
   }
 
   /** Writes every dirty key. Resolves to whether all writes succeeded. */
-  function flush() {
+  function flushWrites() {
     clearTimeout(flushTimeout);
     lastFlush = lastFlush.then(writeDirtyKeys);
     return lastFlush;
@@ -53,13 +50,14 @@ export function createWriter({ getState, setState }, storage) {
   function scheduleWrite(key) {
     dirtyKeys.add(key);
     clearTimeout(flushTimeout);
-    flushTimeout = setTimeout(flush, 0);
+    flushTimeout = setTimeout(flushWrites, 0);
   }
 
-  /** Makes every write of sourceKey depend on first storing rawValue under recoveryKey. */
-  function requireRecoveryCopy({ sourceKey, recoveryKey, rawValue }) {
-    pendingCopyByKey.set(sourceKey, { recoveryKey, rawValue });
+  /** Stores the rawValue of corruptValue under its recoveryKey, and only then its sourceKey. */
+  function scheduleRecovery(corruptValue) {
+    pendingCopyByKey.set(corruptValue.sourceKey, corruptValue);
+    scheduleWrite(corruptValue.sourceKey);
   }
 
-  return { flush, scheduleWrite, requireRecoveryCopy };
+  return { flushWrites, scheduleWrite, scheduleRecovery };
 }

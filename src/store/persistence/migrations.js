@@ -1,20 +1,23 @@
 /**
  * The steps that bring stored values up to date, oldest first. docs/data.md explains how to add
- * one. A step is { version, migrateByKey: { [storageKey]: (value) => value } }, and each function
- * must be idempotent, because an interrupted migration runs again.
+ * one. A step has a `version`, and functions by storage key in either of:
+ * - migrateEntryByKey: (entry) => entry, for each entry of a list
+ * - migrateByKey: (value, loadedValues) => value, where loadedValues has the earlier keys
+ * Each must be idempotent, because an interrupted migration runs again.
  */
 export const MIGRATIONS = [
-  // Version 1 is the first format, so it converts nothing.
-  { version: 1, migrateByKey: {} },
+  {
+    version: 2,
+    migrateByKey: {
+      // Version 1 kept the team names and colors in the current teams only.
+      settings(settings, { currentSetup }) {
+        const teamStyles = currentSetup?.teams.map(({ name, color }) => ({ name, color })) ?? [];
+        return { teamStyles, ...settings };
+      },
+    },
+  },
 ];
 
 export function getSchemaVersion(migrations) {
   return migrations.at(-1).version;
-}
-
-/** Applies to the value of `key` every step that is newer than storedVersion. */
-export function migrateValue(key, value, storedVersion, migrations) {
-  return migrations
-    .filter((step) => step.version > storedVersion && step.migrateByKey[key])
-    .reduce((migratedValue, step) => step.migrateByKey[key](migratedValue), value);
 }

@@ -10,7 +10,8 @@ import { findOverlockedTeam } from '../../features/setups/setupRules.js';
 import { teamColorSchema } from '../../features/setups/teamStyle.js';
 
 // These schemas check what the app needs in order to use a value. They leave out the length rules
-// for input, so that tightening one of those never makes stored data invalid.
+// for input, so that tightening one of those never makes stored data invalid. They keep fields
+// that they do not know, which a newer version may have stored.
 
 const textSchema = v.pipe(v.string(), v.nonEmpty());
 const timestampSchema = v.pipe(
@@ -25,24 +26,25 @@ const teamCountSchema = v.pipe(
   v.maxValue(MAX_TEAM_COUNT),
 );
 
-const snapshotSchema = v.object({
+const snapshotSchema = v.looseObject({
   id: textSchema,
   name: textSchema,
   rating: ratingSchema,
   isGoalkeeper: v.boolean(),
 });
 
-export const storedPlayerSchema = v.object({
+export const storedPlayerSchema = v.looseObject({
   ...snapshotSchema.entries,
   available: v.boolean(),
   createdAt: v.string(),
   updatedAt: v.string(),
 });
 
-const teamSchema = v.object({
+const teamStyleSchema = v.looseObject({ name: textSchema, color: teamColorSchema });
+
+const teamSchema = v.looseObject({
+  ...teamStyleSchema.entries,
   index: v.number(),
-  name: textSchema,
-  color: teamColorSchema,
   playerIds: v.pipe(v.array(v.string()), v.minLength(MIN_TEAM_SIZE)),
   lockedIds: v.array(v.string()),
   strength: v.number(),
@@ -63,10 +65,11 @@ function isConsistentSetup({ teamCount, teams, players }) {
 }
 
 export const storedSetupSchema = v.pipe(
-  v.object({
+  v.looseObject({
     id: textSchema,
     title: v.string(),
     createdAt: timestampSchema,
+    savedAt: v.optional(timestampSchema),
     teamCount: teamCountSchema,
     format: v.string(),
     randomness: randomnessSchema,
@@ -79,27 +82,16 @@ export const storedSetupSchema = v.pipe(
   v.check(isConsistentSetup),
 );
 
-export const SETTING_SCHEMAS = {
+export const recentSplitsSchema = v.array(
+  v.pipe(v.array(v.array(v.string())), v.maxLength(MAX_TEAM_COUNT)),
+);
+
+export const settingsSchema = v.looseObject({
   defaultTeamCount: teamCountSchema,
   defaultRandomness: randomnessSchema,
   showRatingsInImage: v.boolean(),
+  hideRatings: v.boolean(),
   teamsView: v.picklist(['list', 'pitch']),
+  teamStyles: v.array(v.nullable(teamStyleSchema)),
   schemaVersion: v.pipe(v.number(), v.integer()),
-};
-
-export const DEFAULT_VALUES = {
-  players: [],
-  setups: [],
-  currentSetup: null,
-  settings: {
-    defaultTeamCount: 2,
-    defaultRandomness: 20,
-    showRatingsInImage: false,
-    teamsView: 'list',
-    // 0 means that no version is known, so every migration step runs.
-    schemaVersion: 0,
-  },
-};
-
-/** In write order. `settings` is last because it holds schemaVersion. */
-export const STORAGE_KEYS = Object.keys(DEFAULT_VALUES);
+});

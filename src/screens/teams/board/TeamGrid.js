@@ -1,66 +1,82 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card.js';
-import { FadeInView } from '../../../components/FadeInView.js';
-import { Column } from '../../../components/Stack.js';
-import { spacing } from '../../../theme/layout.js';
-import { TeamHeader } from './TeamHeader.js';
+import { TouchTarget } from '../../../components/TouchTarget.js';
+import { getTeamPalette } from '../../../theme/teamPalette.js';
+import { calculateGrid, CardGrid } from '../../shared/CardGrid.js';
+import { describeTeam, TeamBand, useBandLayout } from '../../shared/TeamBand.js';
 import { TeamList } from './TeamList.js';
-import { TeamPitch } from './TeamPitch.js';
+import { calculateShirtSize, TeamPitch } from './TeamPitch.js';
 
-/** About the most characters that fit on one line of a tall header. */
-const MAX_ONE_LINE_NAME_LENGTH = 14;
+const CARD_BORDER_WIDTH = 1;
+const NO_IDS = [];
 
-/** Returns a key that changes with the team's players, which replays the fade after a shuffle. */
-function createMemberKey({ goalkeeper, fieldPlayers }) {
-  return [goalkeeper, ...fieldPlayers]
-    .map((player) => player?.id)
-    .sort()
-    .join();
-}
-
-function splitIntoRows(lineups, columnCount) {
-  return Array.from({ length: Math.ceil(lineups.length / columnCount) }, (_, rowIndex) =>
-    lineups.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
-}
-
-/** The team cards, for the screen and the image alike. The image passes no press handlers. */
-export function TeamGrid({ lineups, view, columnCount, showsRatings, onTeamPress, onPlayerPress }) {
-  const Body = view === 'pitch' ? TeamPitch : TeamList;
-  const showsSize = lineups.some((lineup) => lineup.isSmallerTeam);
-  // Two stacked halves, the lower one flipped, read as one pitch.
-  const isFlipped = (rowIndex) => lineups.length % 2 === 0 && rowIndex % 2 === 1;
-
+function CardBand({ lineup, layout, onPress }) {
+  const band = <TeamBand team={lineup} layout={layout} style={styles.band} />;
+  if (!onPress) return band;
   return (
-    <Column gap="sm">
-      {splitIntoRows(lineups, columnCount).map((rowLineups, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
-          {rowLineups.map((lineup) => (
-            <Card key={lineup.index} padding="none" fills>
-              <TeamHeader
-                lineup={lineup}
-                isTall={view === 'list' && rowLineups.length > 1}
-                showsSize={showsSize}
-                hasLongName={rowLineups.some(({ name }) => name.length > MAX_ONE_LINE_NAME_LENGTH)}
-                onPress={onTeamPress}
-              />
-              <FadeInView replayKey={createMemberKey(lineup)} style={styles.body}>
-                <Body
-                  lineup={lineup}
-                  isFlipped={isFlipped(rowIndex)}
-                  showsRatings={showsRatings}
-                  onPlayerPress={onPlayerPress}
-                />
-              </FadeInView>
-            </Card>
-          ))}
-        </View>
-      ))}
-    </Column>
+    <TouchTarget
+      aria-label={describeTeam(lineup)}
+      accessibilityHint="Changes the name and color"
+      onPress={() => onPress(lineup.index)}
+    >
+      {band}
+    </TouchTarget>
   );
+}
+
+/**
+ * The team cards across `width`, for the screen and the image alike. The image passes no press
+ * handlers. pitchHeight is the height that one team's pitch should stay within.
+ */
+export function TeamGrid({
+  lineups,
+  view,
+  width,
+  isStacked,
+  pitchHeight,
+  showsRatings,
+  highlightedIds = NO_IDS,
+  onTeamPress,
+  onPlayerPress,
+}) {
+  const { columnCount, cardWidth } = calculateGrid(lineups.length, width, isStacked);
+  const innerWidth = cardWidth - 2 * CARD_BORDER_WIDTH;
+  const isEditable = Boolean(onTeamPress);
+  const bandLayout = useBandLayout(lineups, {
+    width: innerWidth,
+    isSideBySide: columnCount > 1,
+    isEditable,
+    showsGoalkeeperCount: isEditable,
+  });
+  const bodyProps = { width: innerWidth, showsRatings, highlightedIds, onPlayerPress };
+  const shirtSize = view === 'pitch' && calculateShirtSize(lineups, innerWidth, pitchHeight);
+  // Two stacked halves, the lower one flipped, read as one pitch.
+  const isFlipped = ({ index }) =>
+    lineups.length % 2 === 0 && Math.floor(index / columnCount) % 2 === 1;
+
+  const cards = lineups.map((lineup) => (
+    <Card
+      key={lineup.index}
+      padding="none"
+      fills
+      style={{ borderColor: getTeamPalette(lineup.color).outline }}
+    >
+      <CardBand lineup={lineup} layout={bandLayout} onPress={onTeamPress} />
+      {view === 'pitch' ? (
+        <TeamPitch
+          lineup={lineup}
+          shirtSize={shirtSize}
+          isFlipped={isFlipped(lineup)}
+          {...bodyProps}
+        />
+      ) : (
+        <TeamList lineup={lineup} {...bodyProps} />
+      )}
+    </Card>
+  ));
+  return <CardGrid cards={cards} columnCount={columnCount} />;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  body: { flexGrow: 1 },
+  band: { borderBottomWidth: CARD_BORDER_WIDTH },
 });

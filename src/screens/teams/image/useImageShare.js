@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useServices } from '../../../services/ServicesContext.js';
+import { selectShowsRatingsInImage } from '../../../store/selectors.js';
 import { useAppState } from '../../../store/StoreContext.js';
 import { formatFileName } from '../../shared/format.js';
 import { useShareTask } from '../../shared/useShareTask.js';
@@ -15,7 +16,7 @@ const waitForNextFrame = () => new Promise((resolve) => requestAnimationFrame(re
  */
 export function useImageShare(setup, view) {
   const { captureView } = useServices();
-  const showsRatings = useAppState((state) => state.settings.showRatingsInImage);
+  const showsRatings = useAppState(selectShowsRatingsInImage);
   const { shareCreatedFile, ...status } = useShareTask();
   const [imageProps, setImageProps] = useState(null);
   const imageRef = useRef(null);
@@ -24,7 +25,7 @@ export function useImageShare(setup, view) {
     try {
       await new Promise((onLayout) => setImageProps({ setup, view, showsRatings, onLayout }));
       await waitForNextFrame();
-      return await captureView(imageRef.current, formatFileName('teams', 'png', setup.createdAt));
+      return await captureView(imageRef.current, formatFileName('teams', 'png'));
     } finally {
       setImageProps(null);
     }

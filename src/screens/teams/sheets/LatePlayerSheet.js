@@ -1,119 +1,105 @@
 import { useRef, useState } from 'react';
 import { ActionButton } from '../../../components/ActionButton.js';
-import { Caption, Overline } from '../../../components/AppText.js';
-import { Avatar } from '../../../components/Avatar.js';
 import { PlusIcon, UserPlusIcon } from '../../../components/icons.js';
-import { MenuRow } from '../../../components/MenuRow.js';
-import { ErrorNotice } from '../../../components/Notice.js';
 import { BottomSheet } from '../../../components/sheet/BottomSheet.js';
-import { useSheet } from '../../../components/sheet/useSheet.js';
-import { Column } from '../../../components/Stack.js';
-import { TextField } from '../../../components/TextField.js';
-import { MAX_PLAYER_NAME_LENGTH } from '../../../features/limits.js';
-import { NEW_PLAYER_FIELDS, playerNameSchema } from '../../../features/players/playerSchema.js';
-import { isNameInUse, searchPlayers } from '../../../features/players/searchPlayers.js';
+import { TextButton } from '../../../components/TextButton.js';
+import { NEW_PLAYER_FIELDS } from '../../../features/players/playerSchema.js';
+import {
+  findPlayersByName,
+  isNameInUse,
+  searchPlayers,
+} from '../../../features/players/searchPlayers.js';
+import { selectShownSetup } from '../../../store/selectors.js';
 import { useActions, useAppState } from '../../../store/StoreContext.js';
-import { colors } from '../../../theme/colors.js';
-import { formatInteger, formatRoleAndRating } from '../../shared/format.js';
 import { PlayerAbilityFields } from '../../shared/PlayerAbilityFields.js';
-import { attemptAction } from '../../shared/ruleMessages.js';
-import { useNameValidation } from '../../shared/useNameValidation.js';
-
-const MAX_LISTED_COUNT = 15;
+import { PlayerChoiceList } from '../../shared/PlayerChoiceList.js';
+import { PlayerNameField } from '../../shared/PlayerNameField.js';
+import { usePlayerForm } from '../../shared/usePlayerForm.js';
 
 function listAbsentPlayers(roster, setup) {
   const presentIds = new Set(setup.players.map((player) => player.id));
   return roster.filter((player) => !presentIds.has(player.id));
 }
 
-function CandidateList({ players, onSelect }) {
-  const unlistedCount = players.length - MAX_LISTED_COUNT;
-  return (
-    <Column>
-      <Overline>From your roster</Overline>
-      {players.slice(0, MAX_LISTED_COUNT).map((player, index) => (
-        <MenuRow
-          key={player.id}
-          isFirst={index === 0}
-          leading={<Avatar name={player.name} />}
-          title={player.name}
-          accessibleLabel={`Add ${player.name}`}
-          description={formatRoleAndRating(player)}
-          trailing={<PlusIcon color={colors.accent} size={20} />}
-          onPress={() => onSelect(player)}
-        />
-      ))}
-      {unlistedCount > 0 && (
-        <Caption isCentered>Type a name to search {formatInteger(unlistedCount)} more.</Caption>
-      )}
-    </Column>
-  );
+function describeName({ namesakeCount, isPlaying }) {
+  if (namesakeCount > 1) return 'Several players have this name. Tap the one you mean.';
+  if (namesakeCount === 0 && isPlaying) return 'A player with this name is already in the match.';
+  return 'They join the smaller or weaker side, and nobody else moves.';
 }
 
 /** One field both searches the roster and names a new player. */
-export function LatePlayerSheet({ setup, onMessage, onClosed }) {
-  const sheet = useSheet(onClosed);
-  const { saveLatePlayer } = useActions();
-  const roster = useAppState((state) => state.players);
-  const [absentPlayers] = useState(() => listAbsentPlayers(roster, setup));
-  const [fields, setFields] = useState(NEW_PLAYER_FIELDS);
-  const [errorMessage, setErrorMessage] = useState(null);
-  const { nameError, validateName } = useNameValidation(
-    fields.name,
-    playerNameSchema,
-    MAX_PLAYER_NAME_LENGTH,
+export function LatePlayerSheet({ sheet, onEdited }) {
+  const { addNewLatePlayer, addRosterLatePlayer } = useActions();
+  const setup = useAppState(selectShownSetup);
+  const absentPlayers = listAbsentPlayers(
+    useAppState((state) => state.players),
+    setup,
   );
+  const form = usePlayerForm(NEW_PLAYER_FIELDS);
+  const { fields, hasName } = form;
   const nameInputRef = useRef(null);
+  const [newPlayerName, setNewPlayerName] = useState(null);
 
-  const updateFields = (changes) => setFields((current) => ({ ...current, ...changes }));
-  const candidates = searchPlayers(absentPlayers, fields.name);
-  const isDuplicate = sheet.phase === 'open' && isNameInUse(setup.players, fields.name);
-  const hasName = fields.name.trim() !== '';
-  const showsNewPlayer = hasName || absentPlayers.length === 0;
+  // A name that is in the roster means that player, unless the user asks for a new one.
+  const namesakes = findPlayersByName(absentPlayers, fields.name);
+  const isPlaying = isNameInUse(setup.players, fields.name);
+  const isKnownName = (namesakes.length > 0 || isPlaying) && newPlayerName !== fields.name;
+  const isNewPlayer = (hasName || absentPlayers.length === 0) && !isKnownName;
 
-  function addPlayer(playerFields) {
-    attemptAction(() => {
-      const { player, team } = saveLatePlayer(playerFields, playerFields.id);
-      sheet.close(() => onMessage(`${player.name} joins ${team.name}.`));
-    }, setErrorMessage);
+  function addPlayer(action) {
+    sheet.attemptAction(() => {
+      const { player, team } = action();
+      sheet.close(() =>
+        onEdited({ text: `${player.name} joins ${team.name}.`, playerIds: [player.id] }),
+      );
+    });
   }
+  const addRosterPlayer = (player) => addPlayer(() => addRosterLatePlayer(player));
+
+  const knownNameButtons = (
+    <>
+      {namesakes.length === 1 && (
+        <ActionButton
+          label="Add to the match"
+          icon={UserPlusIcon}
+          onPress={() => addRosterPlayer(namesakes[0])}
+        />
+      )}
+      <TextButton
+        label="Someone else with this name"
+        onPress={() => setNewPlayerName(fields.name)}
+      />
+    </>
+  );
+  const newPlayerButton = (
+    <ActionButton
+      label="Add as a new player"
+      icon={UserPlusIcon}
+      onPress={() => form.validateName() && addPlayer(() => addNewLatePlayer(fields))}
+    />
+  );
 
   return (
     <BottomSheet
       sheet={sheet}
       title="Add a late player"
       hasUnsavedInput={hasName}
-      onShow={absentPlayers.length === 0 ? () => nameInputRef.current?.focus() : undefined}
-      footer={
-        <>
-          <ErrorNotice message={errorMessage} />
-          {showsNewPlayer && (
-            <ActionButton
-              label="Add as a new player"
-              icon={UserPlusIcon}
-              onPress={() => validateName() && addPlayer(fields)}
-            />
-          )}
-        </>
-      }
+      initialFocusRef={absentPlayers.length === 0 ? nameInputRef : undefined}
+      footer={isKnownName ? knownNameButtons : isNewPlayer && newPlayerButton}
     >
-      <TextField
+      <PlayerNameField
         ref={nameInputRef}
-        label="Name"
+        form={form}
         placeholder={absentPlayers.length > 0 ? 'Search, or type a new name' : 'Player’s name'}
-        autoCapitalize="words"
-        characterLimit={MAX_PLAYER_NAME_LENGTH}
-        value={fields.name}
-        onChangeText={(name) => updateFields({ name })}
-        errorMessage={nameError}
-        hint={
-          isDuplicate
-            ? 'A player with this name is already in the match.'
-            : 'They join the smaller side, and nobody else moves.'
-        }
+        hint={describeName({ namesakeCount: namesakes.length, isPlaying })}
       />
-      {candidates.length > 0 && <CandidateList players={candidates} onSelect={addPlayer} />}
-      {showsNewPlayer && <PlayerAbilityFields fields={fields} onChange={updateFields} />}
+      <PlayerChoiceList
+        players={searchPlayers(absentPlayers, fields.name)}
+        verb="Add"
+        icon={PlusIcon}
+        onSelect={addRosterPlayer}
+      />
+      {isNewPlayer && <PlayerAbilityFields fields={fields} onChange={form.updateFields} />}
     </BottomSheet>
   );
 }

@@ -1,22 +1,32 @@
-import { AppText, Caption } from '../../../components/AppText.js';
 import {
   ArrowLeftRightIcon,
   ArrowRightIcon,
   LockIcon,
   LockOpenIcon,
+  PencilIcon,
   UserMinusIcon,
 } from '../../../components/icons.js';
+import { LabelledFigure } from '../../../components/LabelledFigure.js';
 import { Chevron, MenuRow } from '../../../components/MenuRow.js';
 import { Notice } from '../../../components/Notice.js';
 import { Shirt } from '../../../components/Shirt.js';
 import { listSwapOptions } from '../../../features/setups/movePlayers.js';
+import { createEditPreview } from '../../../features/setups/previewEdits.js';
 import { colors } from '../../../theme/colors.js';
 import { getTeamPalette } from '../../../theme/teamPalette.js';
-import { formatCount, formatDecimal, formatRoleAndRating } from '../../shared/format.js';
+import { formatCount, formatPlayerDetails, joinDetails } from '../../shared/format.js';
+import { formatGap } from '../../shared/formatBalance.js';
+import { PagedList } from '../../shared/PagedList.js';
+import { describeGoalkeeperLoss } from '../teamsMessages.js';
+
+const SWAP_PAGE_SIZE = 12;
 
 const renderTeamShirt = (team) => <Shirt kit={getTeamPalette(team.color).kit} size={28} />;
+const listOtherTeams = (setup, team) => setup.teams.filter((otherTeam) => otherTeam !== team);
 
-export function MainMenu({ team, otherTeams, isLocked, edits, onOpenMenu }) {
+/** onEdit is undefined for a player who has left the roster. */
+export function MainMenu({ setup, player, team, onLock, onUnlock, onRemove, onEdit, onOpenMenu }) {
+  const isLocked = team.lockedIds.includes(player.id);
   return (
     <>
       <MenuRow
@@ -24,15 +34,15 @@ export function MainMenu({ team, otherTeams, isLocked, edits, onOpenMenu }) {
         icon={isLocked ? LockOpenIcon : LockIcon}
         title={isLocked ? 'Unlock' : `Lock to ${team.name}`}
         description={isLocked ? 'Can change teams when you shuffle' : 'Stays here when you shuffle'}
-        onPress={isLocked ? edits.unlock : () => edits.lockTo(team)}
+        onPress={isLocked ? onUnlock : () => onLock(team)}
       />
-      {otherTeams.map((otherTeam) => (
+      {listOtherTeams(setup, team).map((otherTeam) => (
         <MenuRow
           key={otherTeam.index}
           icon={LockIcon}
           title={`Lock to ${otherTeam.name}`}
           description="Moves over and stays there"
-          onPress={() => edits.lockTo(otherTeam)}
+          onPress={() => onLock(otherTeam)}
         />
       ))}
       <MenuRow
@@ -48,43 +58,40 @@ export function MainMenu({ team, otherTeams, isLocked, edits, onOpenMenu }) {
         trailing={<Chevron />}
         onPress={() => onOpenMenu('swap')}
       />
+      {onEdit && (
+        <MenuRow
+          icon={PencilIcon}
+          title="Edit player"
+          description="Name, rating and role"
+          onPress={onEdit}
+        />
+      )}
       <MenuRow
         icon={UserMinusIcon}
         title="Remove from this match"
         variant="destructive"
-        onPress={edits.remove}
+        onPress={onRemove}
       />
     </>
   );
 }
 
-export function MoveMenu({ otherTeams, edits }) {
-  return otherTeams.map((team, index) => (
+export function MoveMenu({ setup, player, team, onMove }) {
+  const previewEdit = createEditPreview(setup);
+  return listOtherTeams(setup, team).map((otherTeam, index) => (
     <MenuRow
-      key={team.index}
+      key={otherTeam.index}
       isFirst={index === 0}
-      leading={renderTeamShirt(team)}
-      title={`Move to ${team.name}`}
-      description={`${formatCount(team.playerIds.length, 'player')} · strength ${team.strength}`}
-      onPress={() => edits.moveTo(team)}
+      leading={renderTeamShirt(otherTeam)}
+      title={`Move to ${otherTeam.name}`}
+      description={`${formatCount(otherTeam.playerIds.length, 'player')} · strength ${otherTeam.strength}`}
+      warning={describeGoalkeeperLoss(previewEdit(player, otherTeam).teamLosingGoalkeeper)}
+      onPress={() => onMove(otherTeam)}
     />
   ));
 }
 
-/** `gap` is green when it is no larger than the gap now. */
-function ResultingGap({ gap, currentGap }) {
-  const isNoWorse = Number(formatDecimal(gap)) <= Number(formatDecimal(currentGap));
-  return (
-    <Caption>
-      Gap{' '}
-      <AppText variant="figure" color={isNoWorse ? colors.success : colors.text}>
-        {formatDecimal(gap)}
-      </AppText>
-    </Caption>
-  );
-}
-
-export function SwapMenu({ setup, player, edits }) {
+export function SwapMenu({ setup, player, showsRatings, onSwap }) {
   const options = listSwapOptions(setup, player.id);
   if (options.length === 0) {
     return (
@@ -95,16 +102,28 @@ export function SwapMenu({ setup, player, edits }) {
     );
   }
 
-  return options.map(({ partner, team, gap }, index) => (
-    <MenuRow
-      key={partner.id}
-      isFirst={index === 0}
-      leading={renderTeamShirt(team)}
-      title={partner.name}
-      accessibleLabel={`Swap with ${partner.name}, gap ${formatDecimal(gap)}`}
-      description={`${team.name} · ${formatRoleAndRating(partner)}`}
-      trailing={<ResultingGap gap={gap} currentGap={setup.gap} />}
-      onPress={() => edits.swapWith(partner)}
-    />
-  ));
+  function renderOption({ partner, team, gap, teamLosingGoalkeeper }, index) {
+    const gapText = formatGap(gap);
+    const isGoodChoice = !teamLosingGoalkeeper && Number(gapText) <= Number(formatGap(setup.gap));
+    return (
+      <MenuRow
+        key={partner.id}
+        isFirst={index === 0}
+        leading={renderTeamShirt(team)}
+        title={partner.name}
+        accessibleLabel={`Swap with ${partner.name}, gap ${gapText}`}
+        description={joinDetails(team.name, formatPlayerDetails(partner, showsRatings))}
+        warning={describeGoalkeeperLoss(teamLosingGoalkeeper)}
+        trailing={
+          <LabelledFigure
+            label="Gap"
+            value={gapText}
+            color={isGoodChoice ? colors.success : colors.text}
+          />
+        }
+        onPress={() => onSwap(partner)}
+      />
+    );
+  }
+  return <PagedList items={options} pageSize={SWAP_PAGE_SIZE} renderItem={renderOption} />;
 }

@@ -2,13 +2,13 @@ import { ActionButton } from '../../../components/ActionButton.js';
 import { AppText } from '../../../components/AppText.js';
 import { ShuffleIcon } from '../../../components/icons.js';
 import { BottomSheet } from '../../../components/sheet/BottomSheet.js';
-import { useSheet } from '../../../components/sheet/useSheet.js';
-import { useActions } from '../../../store/StoreContext.js';
+import { selectShownSetup } from '../../../store/selectors.js';
+import { useActions, useAppState } from '../../../store/StoreContext.js';
 import { colors } from '../../../theme/colors.js';
 import { RandomnessField } from '../../shared/RandomnessField.js';
 
-export function RandomnessSheet({ setup, onShuffle, onClosed }) {
-  const sheet = useSheet(onClosed);
+export function RandomnessSheet({ sheet, onShuffle }) {
+  const { randomness } = useAppState(selectShownSetup);
   const { setSetupRandomness } = useActions();
 
   return (
@@ -27,7 +27,10 @@ export function RandomnessSheet({ setup, onShuffle, onClosed }) {
         At 0% you always get the fairest teams. More randomness gives more variety and allows a
         slightly bigger gap.
       </AppText>
-      <RandomnessField value={setup.randomness} onChange={setSetupRandomness} />
+      <RandomnessField
+        value={randomness}
+        onChange={(value) => sheet.attemptAction(() => setSetupRandomness(value))}
+      />
     </BottomSheet>
   );
 }

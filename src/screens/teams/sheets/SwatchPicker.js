@@ -7,6 +7,9 @@ import { colors } from '../../../theme/colors.js';
 import { radii, spacing } from '../../../theme/layout.js';
 import { getTeamPalette } from '../../../theme/teamPalette.js';
 
+/** Six fit across the narrowest screen. */
+const RING_SIZE = 48;
+
 export function SwatchPicker({ value, onChange }) {
   return (
     <View role="radiogroup" aria-label="Color" style={styles.grid}>
@@ -34,11 +37,10 @@ export function SwatchPicker({ value, onChange }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm },
-  cell: { width: '16.66%', alignItems: 'center', padding: 1 },
+  cell: { width: '16.66%', alignItems: 'center', paddingVertical: 2 },
   ring: {
-    width: '100%',
-    maxWidth: 54,
-    aspectRatio: 1,
+    width: RING_SIZE,
+    height: RING_SIZE,
     padding: 2,
     borderColor: 'transparent',
     borderWidth: 2,

@@ -1,38 +1,53 @@
 import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import * as v from 'valibot';
 import { ActionButton } from '../../../components/ActionButton.js';
 import { Overline } from '../../../components/AppText.js';
-import { Card } from '../../../components/Card.js';
 import { HashIcon } from '../../../components/icons.js';
 import { BottomSheet } from '../../../components/sheet/BottomSheet.js';
-import { useSheet } from '../../../components/sheet/useSheet.js';
+import { SHEET_PADDING } from '../../../components/sheet/SheetLayout.js';
 import { Column } from '../../../components/Stack.js';
 import { TextField } from '../../../components/TextField.js';
 import { MAX_TEAM_NAME_LENGTH } from '../../../features/limits.js';
-import { createLineups } from '../../../features/setups/lineup.js';
-import { styleTeam, teamColorSchema, teamNameSchema } from '../../../features/setups/teamStyle.js';
+import { summarizeTeams } from '../../../features/setups/lineup.js';
+import {
+  isTeamNameInUse,
+  teamColorSchema,
+  teamNameSchema,
+} from '../../../features/setups/teamStyle.js';
 import { normalizeText } from '../../../features/text.js';
 import { useActions } from '../../../store/StoreContext.js';
+import { radii } from '../../../theme/layout.js';
+import { TEAM_NAME_IN_USE_MESSAGE } from '../../shared/ruleMessages.js';
+import { TeamBand, useBandLayout } from '../../shared/TeamBand.js';
 import { useNameValidation } from '../../shared/useNameValidation.js';
-import { TeamHeader } from '../board/TeamHeader.js';
 import { SwatchPicker } from './SwatchPicker.js';
 
 const removeHash = (color) => color.slice(1);
 
-export function TeamStyleSheet({ setup, teamIndex, onClosed }) {
-  const sheet = useSheet(onClosed);
-  const { replaceCurrentSetup } = useActions();
-  const [lineup] = useState(() => createLineups(setup, { isRanked: true }).lineups[teamIndex]);
-  const [name, setName] = useState(lineup.name);
-  const [hexText, setHexText] = useState(removeHash(lineup.color));
+function BandPreview({ summaries, team }) {
+  const width = useWindowDimensions().width - 2 * SHEET_PADDING;
+  const teams = summaries.map((other) => (other.index === team.index ? team : other));
+  const layout = useBandLayout(teams, { width, showsGoalkeeperCount: true });
+  return <TeamBand team={team} layout={layout} style={styles.preview} />;
+}
+
+export function TeamStyleSheet({ sheet, setup, teamIndex }) {
+  const { setTeamStyle } = useActions();
+  const { summaries } = summarizeTeams(setup);
+  const team = summaries[teamIndex];
+  const [name, setName] = useState(team.name);
+  const [hexText, setHexText] = useState(removeHash(team.color));
   // The preview keeps the last valid color while a hex code is half typed.
-  const [color, setColor] = useState(lineup.color);
+  const [color, setColor] = useState(team.color);
   const [hasFailedSubmit, setHasFailedSubmit] = useState(false);
   const [isHexFocused, setIsHexFocused] = useState(false);
   const { nameError, validateName } = useNameValidation(name, teamNameSchema, MAX_TEAM_NAME_LENGTH);
 
   const isHexValid = v.is(teamColorSchema, hexText);
-  const isChanged = name !== lineup.name || color !== lineup.color || !isHexValid;
+  const isNameTaken = isTeamNameInUse(summaries, teamIndex, name);
+  const sameColorTeam = summaries.find((other) => other !== team && other.color === color);
+  const isChanged = name !== team.name || color !== team.color || !isHexValid;
 
   function changeHexText(text) {
     setHexText(text);
@@ -42,9 +57,9 @@ export function TeamStyleSheet({ setup, teamIndex, onClosed }) {
 
   function applyStyle() {
     setHasFailedSubmit(!isHexValid);
-    if (!validateName() || !isHexValid) return;
-    if (isChanged) replaceCurrentSetup(styleTeam(setup, teamIndex, { name, color }));
-    sheet.close();
+    if (!validateName() || !isHexValid || isNameTaken) return;
+    if (!isChanged || sheet.attemptAction(() => setTeamStyle(teamIndex, { name, color })))
+      sheet.close();
   }
 
   return (
@@ -55,17 +70,18 @@ export function TeamStyleSheet({ setup, teamIndex, onClosed }) {
       keepsEndInView={isHexFocused}
       footer={<ActionButton label="Apply" onPress={applyStyle} />}
     >
-      <Card padding="none">
-        <TeamHeader lineup={{ ...lineup, name: normalizeText(name) || lineup.name, color }} />
-      </Card>
+      <BandPreview
+        summaries={summaries}
+        team={{ ...team, name: normalizeText(name) || team.name, color }}
+      />
       <TextField
         label="Name"
         autoCapitalize="words"
-        selectTextOnFocus
         characterLimit={MAX_TEAM_NAME_LENGTH}
         value={name}
         onChangeText={setName}
-        errorMessage={nameError}
+        clearLabel="Clear name"
+        errorMessage={isNameTaken ? TEAM_NAME_IN_USE_MESSAGE : nameError}
       />
       <Column gap="xs">
         <Overline>Color</Overline>
@@ -77,9 +93,10 @@ export function TeamStyleSheet({ setup, teamIndex, onClosed }) {
         icon={HashIcon}
         placeholder="Hex color"
         autoCapitalize="characters"
-        selectTextOnFocus
         value={hexText}
         onChangeText={changeHexText}
+        clearLabel="Clear hex color"
+        hint={sameColorTeam && `${sameColorTeam.name} wear this color too.`}
         onFocusChange={setIsHexFocused}
         errorMessage={
           hasFailedSubmit && !isHexValid ? 'Use 6 characters from 0–9 and A–F, like D32F2F.' : null
@@ -88,3 +105,7 @@ export function TeamStyleSheet({ setup, teamIndex, onClosed }) {
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { borderWidth: 1, borderRadius: radii.row },
+});

@@ -4,7 +4,7 @@ import { Card } from '../../components/Card.js';
 import { colors } from '../../theme/colors.js';
 import { spacing } from '../../theme/layout.js';
 
-export function FigureTile({ label, value }) {
+export function StatTile({ label, value }) {
   return (
     <Card accessible aria-label={`${label}: ${value}`} fills style={styles.tile}>
       <AppText variant="figure" style={styles.value}>

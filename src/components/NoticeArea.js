@@ -1,0 +1,24 @@
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { spacing } from '../theme/layout.js';
+
+const MAX_HEIGHT_SHARE = 0.27;
+
+/** Holds notices in a fixed part of a screen. They scroll rather than hide the screen's content. */
+export function NoticeArea({ children }) {
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_SHARE;
+  return (
+    <ScrollView
+      persistentScrollbar
+      alwaysBounceVertical={false}
+      style={[styles.area, { maxHeight }]}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flexGrow: 0 },
+  content: { gap: spacing.sm },
+});
