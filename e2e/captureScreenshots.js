@@ -13,15 +13,15 @@ async function captureStates(states, directoryName, size, capture) {
   await mkdir(directory, { recursive: true });
   for (const [name, state] of Object.entries(states)) {
     if (!namePattern.test(`${directoryName}/${name}`)) continue;
-    const phone = await preview.openApp({ ...state, size });
-    await enterState(phone, state);
-    await writeFile(`${directory}/${name}.png`, await capture(phone));
-    await phone.close();
+    const driver = await preview.openApp({ ...state, size });
+    await enterState(driver, state);
+    await writeFile(`${directory}/${name}.png`, await capture(driver));
+    await driver.close();
   }
 }
 
-const captureScreen = (phone) => phone.page.screenshot();
-const captureSharedImage = async (phone) => (await phone.receiveFile('Share image')).bytes;
+const captureScreen = (driver) => driver.page.screenshot();
+const captureSharedImage = async (driver) => (await driver.receiveFile('Share image')).bytes;
 
 try {
   await Promise.all([

@@ -18,16 +18,16 @@ const EXPECTED_SIZES_BY_TEAM_COUNT = { 2: [14, 14], 3: [9, 9, 10], 4: [7, 7, 7, 
 
 for (const [teamCount, expectedSizes] of Object.entries(EXPECTED_SIZES_BY_TEAM_COUNT)) {
   test(`the 28 sample players go from a file into ${teamCount} proved teams`, async (context) => {
-    const phone = await openApp(context);
-    await phone.pickFile('Import JSON', SAMPLE_FILE_TEXT);
-    await phone.tapAndCloseSheet('Merge');
-    await phone.tap('Make teams');
-    await phone.select(teamCount);
-    await phone.moveSlider('Randomness', 0);
-    await phone.tap('Generate');
-    await phone.waitForText('No fairer split exists');
+    const driver = await openApp(context);
+    await driver.pickFile('Import JSON', SAMPLE_FILE_TEXT);
+    await driver.tapAndCloseSheet('Merge');
+    await driver.tap('Make teams');
+    await driver.select(teamCount);
+    await driver.moveSlider('Randomness', 0);
+    await driver.tap('Generate');
+    await driver.waitForText('No fairer split exists');
 
-    const players = await listShownPlayers(phone);
+    const players = await listShownPlayers(driver);
     const teams = expectedSizes.map((_, index) =>
       players.filter(({ teamName }) => teamName === `Team ${index + 1}`),
     );
@@ -42,24 +42,21 @@ for (const [teamCount, expectedSizes] of Object.entries(EXPECTED_SIZES_BY_TEAM_C
 }
 
 test('a new user enters ten friends and shares their teams within 35 taps', async (context) => {
-  const phone = await openApp(context);
-  await phone.page.evaluate(() => {
-    window.tapCount = 0;
-    window.addEventListener('touchstart', () => (window.tapCount += 1), { capture: true });
-  });
+  const driver = await openApp(context);
+  const readTapCount = await driver.countTaps();
 
-  await phone.tap('Add player');
+  await driver.tap('Add player');
   for (const [index, { name, rating }] of SAMPLE_PLAYERS.slice(2, 12).entries()) {
-    await phone.page.waitForFunction(() => document.activeElement.ariaLabel === 'Name');
-    await phone.page.keyboard.type(name);
-    await phone.moveSlider('Rating', (rating - 1) / 9);
-    if (index < 2) await phone.select('Goalkeeper');
-    await (index < 9 ? phone.tap('Save & add another') : phone.tapAndCloseSheet('Save'));
+    await driver.page.waitForFunction(() => document.activeElement.ariaLabel === 'Name');
+    await driver.page.keyboard.type(name);
+    await driver.moveSlider('Rating', (rating - 1) / 9);
+    if (index < 2) await driver.select('Goalkeeper');
+    await (index < 9 ? driver.tap('Save & add another') : driver.tapAndCloseSheet('Save'));
   }
-  await phone.tap('Make teams');
-  await phone.tap('Generate');
-  await phone.receiveFile('Share image');
+  await driver.tap('Make teams');
+  await driver.tap('Generate');
+  await driver.receiveFile('Share image');
 
-  assert.equal((await listShownPlayers(phone)).length, 10);
-  assert.equal(await phone.page.evaluate(() => window.tapCount), 26);
+  assert.equal((await listShownPlayers(driver)).length, 10);
+  assert.equal(await readTapCount(), 26);
 });

@@ -14,6 +14,7 @@ const FIELDS = [
   ['player-add', 'Name', 'Save'],
   ['sheet-style', 'Name', 'Apply'],
   ['sheet-style', 'Hex color', 'Apply'],
+  ['paste', 'List of players', 'Check 8 names'],
   ['sheet-save', 'Title', 'Save setup'],
   ['sheet-late-new-player', 'Name', 'Add as a new player'],
 ];
@@ -22,15 +23,15 @@ for (const [stateName, fieldName, buttonName] of FIELDS) {
   test(`${stateName}: ${fieldName} and ${buttonName} stay above the keyboard`, async (context) => {
     const { width, height } = PHONE_SIZES.small;
     const state = SCREEN_STATES[stateName];
-    const phone = await openApp(context, { ...state, size: PHONE_SIZES.small });
-    await enterState(phone, state);
+    const driver = await openApp(context, { ...state, size: PHONE_SIZES.small });
+    await enterState(driver, state);
 
-    await phone.tap(fieldName, 'textbox');
-    await phone.page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
-    await phone.page.waitForTimeout(SCROLL_DELAY_MS);
+    await driver.tap(fieldName, 'textbox');
+    await driver.page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
+    await driver.page.waitForTimeout(SCROLL_DELAY_MS);
 
-    const field = await phone.findControl('textbox', fieldName).boundingBox();
-    const button = await phone.findControl('button', buttonName).boundingBox();
+    const field = await driver.findControl('textbox', fieldName).boundingBox();
+    const button = await driver.findControl('button', buttonName).boundingBox();
     assert.ok(field.y + field.height <= button.y, 'the field must end above the button');
     assert.ok(button.y + button.height <= height - KEYBOARD_HEIGHT, 'the button must be in view');
   });

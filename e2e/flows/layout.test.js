@@ -11,7 +11,7 @@ function listLayoutFaults() {
   const MIN_TARGET_SIZE = 44;
   const MIN_FONT_SIZE = 11;
   const CONTROL_SELECTOR =
-    'button, input, [role=checkbox], [role=radio], [role=switch], [role=slider], [role=tab]';
+    'button, input, textarea, [role=checkbox], [role=radio], [role=switch], [role=slider], [role=tab]';
   const listShown = (selector) =>
     [...document.querySelectorAll(selector)].filter(
       (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'),
@@ -25,12 +25,23 @@ function listLayoutFaults() {
       faults.push(`${width} × ${height} target: ${control.ariaLabel}`);
     }
   }
-  for (const text of listShown('[dir=auto]:not(input)')) {
+  for (const text of listShown('[dir=auto]:not(input, textarea)')) {
     const { fontSize, textOverflow } = getComputedStyle(text);
     const isOverflowing = text.scrollWidth > text.clientWidth + 1 && textOverflow !== 'ellipsis';
     if (parseFloat(fontSize) < MIN_FONT_SIZE) faults.push(`${fontSize} text: ${text.textContent}`);
     if (isOverflowing || text.getBoundingClientRect().right > window.innerWidth) {
       faults.push(`overflowing text: ${text.textContent}`);
+    }
+  }
+  for (const text of listShown('[dir=auto]:not(input, textarea)')) {
+    for (const node of [...text.childNodes].filter(({ nodeType }) => nodeType === Node.TEXT_NODE)) {
+      for (const { 0: word, index } of node.data.matchAll(/[\p{Script=Latin}]+/gu)) {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
+        if (lineTops.size > 1) faults.push(`broken word: ${word}`);
+      }
     }
   }
   return faults;
@@ -42,10 +53,10 @@ describe(
   () => {
     for (const [name, state] of Object.entries(SCREEN_STATES)) {
       test(name, async (context) => {
-        const phone = await openApp(context, { ...state, size: PHONE_SIZES.small });
-        await enterState(phone, state);
+        const driver = await openApp(context, { ...state, size: PHONE_SIZES.small });
+        await enterState(driver, state);
 
-        assert.deepEqual(await phone.page.evaluate(listLayoutFaults), []);
+        assert.deepEqual(await driver.page.evaluate(listLayoutFaults), []);
       });
     }
   },

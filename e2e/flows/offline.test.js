@@ -5,60 +5,60 @@ import { SAMPLE_FILE_TEXT } from '../support/sampleData.js';
 
 const openApp = installPreview();
 
-async function runRosterFlows(phone) {
-  await phone.pickFile('Import JSON', SAMPLE_FILE_TEXT);
-  await phone.tapAndCloseSheet('Merge');
-  await phone.tap('Add player');
-  await phone.type('Name', 'Mia');
-  await phone.tap('Available', 'switch');
-  await phone.tapAndCloseSheet('Save');
-  await phone.swipeLeft(/^Ben Okafor,/, 200);
-  await phone.waitForText('Ben Okafor deleted');
+async function runRosterFlows(driver) {
+  await driver.pickFile('Import JSON', SAMPLE_FILE_TEXT);
+  await driver.tapAndCloseSheet('Merge');
+  await driver.tap('Add player');
+  await driver.type('Name', 'Mia');
+  await driver.tap('Available', 'switch');
+  await driver.tapAndCloseSheet('Save');
+  await driver.swipeLeft(/^Ben Okafor,/, 200);
+  await driver.waitForText('Ben Okafor deleted');
 }
 
-async function runTeamFlows(phone) {
-  await phone.tap('Make teams');
-  await phone.tap('Generate');
-  await phone.tap(/^Ana Duarte, Team/);
-  await phone.tapAndCloseSheet('Lock to Team 2');
-  await phone.tap('Shuffle');
-  await phone.tap(/^Team 1, strength/);
-  await phone.select('Yellow');
-  await phone.tapAndCloseSheet('Apply');
-  await phone.tap('Add a late player');
-  await phone.tapAndCloseSheet('Add Mia');
-  await phone.receiveFile('Share image');
-  await phone.select('Pitch view');
-  await phone.receiveFile('Share image');
-  await phone.tap('Save');
-  await phone.type('Title', 'Offline');
-  await phone.tapAndCloseSheet('Save setup');
-  await phone.tap('Back');
-  await phone.tap('Back');
+async function runTeamFlows(driver) {
+  await driver.tap('Make teams');
+  await driver.tap('Generate');
+  await driver.tap(/^Ana Duarte, Team/);
+  await driver.tapAndCloseSheet('Lock to Team 2');
+  await driver.tap('Shuffle');
+  await driver.tap(/^Team 1, strength/);
+  await driver.select('Yellow');
+  await driver.tapAndCloseSheet('Apply');
+  await driver.tap('Add a late player');
+  await driver.tapAndCloseSheet('Add Mia');
+  await driver.receiveFile('Share image');
+  await driver.tap('Pitch view');
+  await driver.receiveFile('Share image');
+  await driver.tap('Save');
+  await driver.type('Title', 'Offline');
+  await driver.tapAndCloseSheet('Save setup');
+  await driver.tap('Back');
+  await driver.tap('Back');
 }
 
-async function runDataFlows(phone) {
-  await phone.openTab('Saved setups');
-  await phone.tap(/^Offline,/);
-  await phone.tap('Back');
-  await phone.openTab('Settings');
-  await phone.tap('Export players');
-  const { bytes } = await phone.receiveFile('Share the file');
-  await phone.pickFile('Import players', bytes);
-  await phone.waitForText('0 new, 28 updated, 0 invalid');
-  await phone.tapAndCloseSheet('Merge');
+async function runDataFlows(driver) {
+  await driver.openTab('Saved setups');
+  await driver.tap(/^Offline,/);
+  await driver.tap('Back');
+  await driver.openTab('Settings');
+  await driver.tap('Export players');
+  const { bytes } = await driver.receiveFile('Share the file');
+  await driver.pickFile('Import players', bytes);
+  await driver.waitForText('0 new, 28 updated, 0 invalid');
+  await driver.tapAndCloseSheet('Merge');
 }
 
 test('check 12: every flow works with the network off and makes no request', async (context) => {
-  const phone = await openApp(context);
-  await phone.page.waitForLoadState('networkidle');
-  await phone.page.context().setOffline(true);
+  const driver = await openApp(context);
+  await driver.page.waitForLoadState('networkidle');
+  await driver.page.context().setOffline(true);
   const requestedUrls = [];
-  phone.page.on('request', (request) => requestedUrls.push(request.url()));
+  driver.page.on('request', (request) => requestedUrls.push(request.url()));
 
-  await runRosterFlows(phone);
-  await runTeamFlows(phone);
-  await runDataFlows(phone);
+  await runRosterFlows(driver);
+  await runTeamFlows(driver);
+  await runDataFlows(driver);
 
   // A blob or data URL is read from the page's memory.
   assert.deepEqual(

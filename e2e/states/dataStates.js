@@ -21,24 +21,24 @@ const corruptValues = { players: [...players.slice(0, 5), { name: 'Broken' }] };
 const MIXED_FILE = JSON.stringify([
   ...players.slice(0, 2),
   { name: 'Mia Novak', rating: 7.3 },
-  { name: 'Ben Okafor', rating: '6,5' },
+  { name: 'Ben Okafor', rating: '6,5', position: 'CB' },
   { name: 'Sam K', rating: 12 },
 ]);
 
 function createTabState(tabName, storedValues, enterTab) {
   return {
     storedValues,
-    async enter(phone) {
-      await phone.openTab(tabName);
-      await enterTab?.(phone);
+    async enter(driver) {
+      await driver.openTab(tabName);
+      await enterTab?.(driver);
     },
   };
 }
 
 function createImportState(content, buttonName, roster = players) {
-  return createTabState('Settings', { players: roster }, async (phone) => {
-    await phone.pickFile('Import players', content);
-    await (buttonName ? phone.tap(buttonName) : phone.findControl('button', 'Close').waitFor());
+  return createTabState('Settings', { players: roster }, async (driver) => {
+    await driver.pickFile('Import players', content);
+    await (buttonName ? driver.tap(buttonName) : driver.findControl('button', 'Close').waitFor());
   });
 }
 
@@ -52,22 +52,25 @@ function createFullSetups() {
 export const DATA_STATES = {
   'saved-empty': createTabState('Saved setups', {}),
   saved: createTabState('Saved setups', { setups }),
-  'saved-deleted': createTabState('Saved setups', { setups }, (phone) =>
-    phone.tap('Delete Thursday night'),
+  'saved-deleted': createTabState('Saved setups', { setups }, (driver) =>
+    driver.tap('Delete Thursday night'),
   ),
   settings: createTabState('Settings', { players }),
   'settings-empty-roster': createTabState('Settings', {}),
-  'settings-recovered': createTabState('Settings', corruptValues, (phone) => phone.tap('Dismiss')),
-  export: createTabState('Settings', { players }, (phone) => phone.tap('Export players')),
-  'export-failed': createTabState('Settings', { players }, async (phone) => {
-    await failSharing(phone);
-    await phone.tap('Export players');
-    await phone.tapAndCloseSheet('Share the file');
+  'settings-recovered': createTabState('Settings', corruptValues, (driver) =>
+    driver.tap('Dismiss'),
+  ),
+  export: createTabState('Settings', { players }, (driver) => driver.tap('Export players')),
+  'export-failed': createTabState('Settings', { players }, async (driver) => {
+    await failSharing(driver);
+    await driver.tap('Export players');
+    await driver.tapAndCloseSheet('Share the file');
   }),
   'import-preview': createImportState(MIXED_FILE),
   'import-replace': createImportState(MIXED_FILE, 'Replace'),
   'import-nothing-valid': createImportState('[{"name":"Ana"},{"rating":5},7]'),
-  'import-invalid-file': createImportState('hello'),
+  'import-plain-text': createImportState('name,rating\nAna,7'),
+  'import-invalid-file': createImportState('{"players": ['),
   'import-roster-full': createImportState(
     MIXED_FILE,
     'Merge',
@@ -75,17 +78,24 @@ export const DATA_STATES = {
   ),
   'fault-write': {
     storedValues: { players },
-    async enter(phone) {
-      await failStorageWrites(phone);
-      await phone.tap('Select none');
+    async enter(driver) {
+      await failStorageWrites(driver);
+      await driver.tap('Select none');
     },
   },
   'fault-read': { beforeLoad: createReadFailure('players') },
   'fault-start-fresh': {
     beforeLoad: createReadFailure('players'),
-    enter: (phone) => phone.tap('Start fresh'),
+    enter: (driver) => driver.tap('Start fresh'),
   },
   'fault-corrupt': { storedValues: corruptValues },
+  'fault-corrupt-and-write': {
+    storedValues: corruptValues,
+    async enter(driver) {
+      await failStorageWrites(driver);
+      await driver.tap('Ana Duarte available', 'checkbox');
+    },
+  },
   'fault-storage-full': createTeamsState(createSampleSetup(28, 2), {
     setups: createFullSetups(),
     steps: ['Save', 'Save setup'],

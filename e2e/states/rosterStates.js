@@ -10,24 +10,24 @@ const storedValues = { players: createSampleRoster(14) };
 function createMatchState(playerCount, goalkeeperCount, choice) {
   return {
     storedValues: { players: createSampleRoster(playerCount, goalkeeperCount) },
-    async enter(phone) {
-      await phone.tap('Make teams');
-      if (choice) await phone.select(choice);
+    async enter(driver) {
+      await driver.tap('Make teams');
+      if (choice) await driver.select(choice);
     },
   };
 }
 
-async function startAdding(phone, name) {
-  await phone.tap('Add player');
-  await phone.type('Name', name);
+async function startAdding(driver, name) {
+  await driver.tap('Add player');
+  await driver.type('Name', name);
 }
 
 function createAddState(name, buttonName) {
   return {
     storedValues,
-    async enter(phone) {
-      await startAdding(phone, name);
-      if (buttonName) await phone.tap(buttonName);
+    async enter(driver) {
+      await startAdding(driver, name);
+      if (buttonName) await driver.tap(buttonName);
     },
   };
 }
@@ -41,17 +41,29 @@ export const ROSTER_STATES = {
   'roster-unusual-names': {
     storedValues: { players: createUnusualPlayers(8), currentSetup: createUnusualSetup(12, 4) },
   },
-  'roster-none-selected': { storedValues, enter: (phone) => phone.tap('Select none') },
-  'roster-no-results': { storedValues, enter: (phone) => phone.type('Search players', 'Zinedine') },
+  'roster-ratings-hidden': { storedValues: { ...storedValues, settings: { hideRatings: true } } },
+  'roster-filtered': {
+    storedValues: { players: createSampleRoster(5) },
+    enter: (driver) => driver.tap(/^Show only/, 'switch'),
+  },
+  'roster-filtered-empty': {
+    storedValues: { players: createSampleRoster(0) },
+    enter: (driver) => driver.tap(/^Show only/, 'switch'),
+  },
+  'roster-none-selected': { storedValues, enter: (driver) => driver.tap('Select none') },
+  'roster-no-results': {
+    storedValues,
+    enter: (driver) => driver.type('Search players', 'Zinedine'),
+  },
   'roster-swiping': {
     storedValues,
-    enter: (phone) => phone.swipeLeft(/^Ben Okafor,/, 130, { isHeld: true }),
+    enter: (driver) => driver.swipeLeft(/^Ben Okafor,/, 130, { isHeld: true }),
   },
   'roster-deleted': {
     storedValues,
-    async enter(phone) {
-      await phone.swipeLeft(/^Ben Okafor,/, 200);
-      await phone.waitForText('Ben Okafor deleted');
+    async enter(driver) {
+      await driver.swipeLeft(/^Ben Okafor,/, 200);
+      await driver.waitForText('Ben Okafor deleted');
     },
   },
   'player-add': createAddState('Mia Novak'),
@@ -59,12 +71,12 @@ export const ROSTER_STATES = {
   'player-add-another': createAddState('Mia Novak', 'Save & add another'),
   'player-add-error': createAddState('', 'Save'),
   'player-discard': createAddState('Mia', 'Close'),
-  'player-edit': { storedValues, enter: (phone) => phone.tap(/^Ana Duarte,/) },
+  'player-edit': { storedValues, enter: (driver) => driver.tap(/^Ana Duarte,/) },
   'player-delete': {
     storedValues,
-    async enter(phone) {
-      await phone.tap(/^Ana Duarte,/);
-      await phone.tap('Delete');
+    async enter(driver) {
+      await driver.tap(/^Ana Duarte,/);
+      await driver.tap('Delete');
     },
   },
   'match-warnings': createMatchState(15, 1),

@@ -36,8 +36,8 @@ function emitFileReadEvents() {
   };
 }
 
-/** Returns functions that each time one step on `phone` and record it in durationsByStep. */
-export function createStopwatch({ page, findControl }) {
+/** Returns functions that each time one step on `driver` and record it in durationsByStep. */
+export function createStepTimer({ page, findControl }) {
   const durationsByStep = {};
 
   function recordDuration(step, duration) {
@@ -47,6 +47,7 @@ export function createStopwatch({ page, findControl }) {
   /** Locates the control now, so that the search is not part of the measurement. */
   async function prepareTap(name, role = 'button') {
     await page.waitForTimeout(IDLE_DELAY_MS);
+    await findControl(role, name).scrollIntoViewIfNeeded();
     const { x, y, width, height } = await findControl(role, name).boundingBox();
     return () => page.touchscreen.tap(x + width / 2, y + height / 2);
   }

@@ -36,14 +36,14 @@ export function stallCapture({ page }) {
 }
 
 /** Opens Teams with toFixed(1) broken for fractions, which only that screen formats. */
-export async function openFailingTeams(phone) {
-  await phone.page.evaluate(() => {
+export async function openFailingTeams(driver) {
+  await driver.page.evaluate(() => {
     const { toFixed } = Number.prototype;
     Number.prototype.toFixed = function formatOrFail(decimalCount) {
       if (decimalCount === 1 && this % 1 !== 0) throw new Error(`toFixed failed for ${this}`);
       return toFixed.call(this, decimalCount);
     };
   });
-  await phone.tap(/^Current teams/);
-  await phone.waitForText('Something went wrong');
+  await driver.tap(/^Current teams/);
+  await driver.waitForText('Something went wrong');
 }

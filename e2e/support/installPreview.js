@@ -4,7 +4,7 @@ import { startPreview } from './startPreview.js';
 
 /**
  * Runs the preview around the tests of the calling file. Returns openApp(context, options), whose
- * phone closes with the test and fails it on any error in the page.
+ * driver closes with the test and fails it on any error in the page.
  */
 export function installPreview() {
   let preview;
@@ -14,11 +14,11 @@ export function installPreview() {
   after(() => preview.close());
 
   return async function openApp(context, options = {}) {
-    const phone = await preview.openApp(options);
+    const driver = await preview.openApp(options);
     context.after(async () => {
-      await phone.close();
-      if (!options.expectsErrors) assert.deepEqual(phone.pageErrors, []);
+      await driver.close();
+      if (!options.expectsErrors) assert.deepEqual(driver.pageErrors, []);
     });
-    return phone;
+    return driver;
   };
 }

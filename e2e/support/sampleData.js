@@ -77,6 +77,12 @@ export function createSampleSetup(playerCount, teamCount = 2, goalkeeperCount = 
   return { ...setup, randomness: 20 };
 }
 
+export function createMonochromeSetup(playerCount) {
+  const previousTeams = createStyles({ Lights: 'White', Darks: 'Black' });
+  const players = selectSamplePlayers(playerCount);
+  return createGeneratedSetup(players, { id: 'monochrome', previousTeams });
+}
+
 export function createUnusualSetup(playerCount, teamCount) {
   return createGeneratedSetup(createUnusualPlayers(playerCount), {
     id: `unusual-${playerCount}-${teamCount}`,

@@ -1,4 +1,4 @@
-import { createPhone } from './createPhone.js';
+import { createAppDriver } from './createAppDriver.js';
 import { launchChromium } from './launchChromium.js';
 import { startPreviewServer } from './startPreviewServer.js';
 
@@ -17,7 +17,7 @@ function seedStorage(storedValues) {
   }
 }
 
-/** Starts Chromium and the preview server. openApp resolves to a phone from createPhone. */
+/** Starts Chromium and the preview server. openApp resolves to a driver from createAppDriver. */
 export async function startPreview() {
   const [browser, server] = await Promise.all([launchChromium(), startPreviewServer()]);
 
@@ -35,11 +35,11 @@ export async function startPreview() {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.addInitScript(seedStorage, storedValues);
 
-    const phone = createPhone(page, devTools);
-    await beforeLoad?.(phone);
+    const driver = createAppDriver(page, devTools);
+    await beforeLoad?.(driver);
     await page.goto(server.url);
     await page.getByRole('heading').first().waitFor();
-    return phone;
+    return driver;
   }
 
   async function close() {

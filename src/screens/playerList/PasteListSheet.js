@@ -23,7 +23,7 @@ import { ReviewFooter } from './ReviewFooter.js';
 import { ReviewList } from './ReviewList.js';
 
 const FIELD_HEIGHT = 240;
-const SHORT_FIELD_HEIGHT = 110;
+const SHORT_FIELD_HEIGHT = 92;
 const EXAMPLE_TEXT = '1. Ana (GK)\n2. Ben\n3. Chloé +1';
 
 /** Returns { nameCount, errorMessage } for the text so far. A blank text has neither. */
