@@ -1,22 +1,35 @@
 import { MAX_RATING } from '../limits.js';
+import { endsWithColon } from './parseMark.js';
 import { hasLetter, hasLetterOrDigit } from './parseNameText.js';
 import { isNumberCell, parseCellNumber } from './splitTable.js';
-import { scoreNameHeading } from './vocabulary.js';
+import { hasOnlyGoalkeeperWords, hasOnlyNameHeadingWords, scoreNameHeading } from './vocabulary.js';
 
 const MAX_HEADER_INDEX = 10;
 const MIN_SUMMED_ROW_COUNT = 3;
+
+// An abbreviation for a missing value, such as "n/a" or "s.n.".
+const PLACEHOLDER_PATTERN = /^#?\p{L}[/.]\p{L}\.?$/u;
 
 const countFilledCells = (row) => row.filter(hasLetterOrDigit).length;
 const isEmptyRow = (row) => !row.some(hasLetterOrDigit);
 const isSameRow = (first, second) =>
   first.length === second.length && first.every((cell, index) => cell === second[index]);
 
-/** Drops the lines without a delimiter above the table, and those below it after an empty one. */
-function removeSurroundingText(rows) {
-  const widths = rows.map((row) => Math.min(row.length, 2));
-  const lastRowIndex = widths.lastIndexOf(2);
-  const endIndex = rows.findIndex((row, index) => index > lastRowIndex && isEmptyRow(row));
-  return rows.slice(Math.max(widths.indexOf(2), 0), endIndex === -1 ? rows.length : endIndex);
+const isHeadingLine = ([cell, ...otherCells]) =>
+  otherCells.length === 0 && (endsWithColon(cell) || hasOnlyNameHeadingWords(cell));
+
+/** Returns [rowsAbove, rows, rowsBelow]. An empty line sets the undelimited outer rows apart. */
+function splitSurroundingText(allRows) {
+  const widths = allRows.map((row) => Math.min(row.length, 2));
+  const emptyFlags = allRows.map(isEmptyRow);
+  const startIndex = emptyFlags.slice(0, Math.max(widths.indexOf(2), 0)).lastIndexOf(true) + 1;
+  const emptyIndex = emptyFlags.indexOf(true, widths.lastIndexOf(2) + 1);
+  const endIndex = emptyIndex === -1 ? allRows.length : emptyIndex;
+  return [
+    allRows.slice(0, startIndex),
+    allRows.slice(startIndex, endIndex),
+    allRows.slice(endIndex),
+  ].map((rows) => rows.filter((row) => !isEmptyRow(row) && !isHeadingLine(row)));
 }
 
 /** A heading word that other rows repeat is a value, like "Player" in a column of roles. */
@@ -27,25 +40,34 @@ function hasNameHeading(row, rows) {
   );
 }
 
-function hasTextAboveNumbers(row, nextRows) {
-  return nextRows.some((nextRow) =>
-    nextRow.some((cell, index) => isNumberCell(cell) && hasLetter(row[index] ?? '')),
-  );
+/** A placeholder, a text that its column repeats, and "GK" above ratings are values. */
+function hasHeadingAboveNumbers(row, nextRows) {
+  const otherRows = nextRows.filter((nextRow) => !isSameRow(nextRow, row));
+  return row.some((cell, index) => {
+    if (!hasLetter(cell) || PLACEHOLDER_PATTERN.test(cell)) return false;
+    const cellsBelow = otherRows.map((otherRow) => otherRow[index]);
+    if (!cellsBelow.some(isNumberCell) || cellsBelow.includes(cell)) return false;
+    return !hasOnlyGoalkeeperWords(cell) || !cellsBelow.some((text) => parseCellNumber(text) > 1);
+  });
 }
 
-/** Returns the index of the header, or -1. A title has one cell, and a header has no number. */
-function findHeaderIndex(rows) {
-  const topRows = rows.slice(0, MAX_HEADER_INDEX + 1);
+/**
+ * Returns { headerIndex, isCertain }; headerIndex is -1 without a header. A title has one cell, and
+ * a header has no number. One without a name heading may be a player, unless one row follows.
+ */
+function findHeader(rows) {
   const isWide = (row) => countFilledCells(row) > 1;
-  const firstWideIndex = topRows.findIndex(isWide);
+  const firstWideIndex = rows.findIndex(isWide);
+  const topRows = rows.slice(0, Math.max(firstWideIndex, 0) + MAX_HEADER_INDEX + 1);
   const canBeHeader = (row) => (isWide(row) || firstWideIndex === -1) && !row.some(isNumberCell);
 
   const namedIndex = topRows.findIndex((row) => canBeHeader(row) && hasNameHeading(row, rows));
-  if (namedIndex !== -1 || firstWideIndex === -1) return namedIndex;
+  if (namedIndex !== -1) return { headerIndex: namedIndex, isCertain: true };
 
   const row = topRows[firstWideIndex];
-  const isHeader = canBeHeader(row) && hasTextAboveNumbers(row, topRows.slice(firstWideIndex + 1));
-  return isHeader ? firstWideIndex : -1;
+  const nextRows = topRows.slice(firstWideIndex + 1);
+  const isHeader = row && canBeHeader(row) && hasHeadingAboveNumbers(row, nextRows);
+  return { headerIndex: isHeader ? firstWideIndex : -1, isCertain: isHeader && rows.length === 2 };
 }
 
 /** Drops the last row if each of its numbers is the sum of its column, and one is no rating. */
@@ -63,11 +85,20 @@ function removeTotalRow(rows) {
   return numbers.every(isSum) && numbers.some((number) => number > MAX_RATING) ? otherRows : rows;
 }
 
-/** Returns { header, rows } without titles, footers, totals and empty rows. `header` is [] if absent. */
+/**
+ * Returns { header, rows, rowsAbove, rowsBelow } without totals and empty rows. `header` is [] if
+ * absent. rowsAbove and rowsBelow may be players, or else a title, header or footer. Lines above a
+ * certain header, and a footer of one line, are dropped.
+ */
 export function findTableBody(allRows) {
-  const rows = removeSurroundingText(allRows).filter((row) => !isEmptyRow(row));
-  const headerIndex = findHeaderIndex(rows);
+  const [rowsAbove, rows, rowsBelow] = splitSurroundingText(allRows);
+  const { headerIndex, isCertain } = findHeader(rows);
   const header = rows[headerIndex] ?? [];
   const bodyRows = rows.slice(headerIndex + 1).filter((row) => !isSameRow(row, header));
-  return { header, rows: removeTotalRow(bodyRows) };
+  return {
+    header,
+    rows: removeTotalRow(bodyRows),
+    rowsAbove: isCertain ? [] : [...rowsAbove, ...rows.slice(0, headerIndex + 1)],
+    rowsBelow: rowsBelow.length > 1 ? rowsBelow : [],
+  };
 }

@@ -1,6 +1,6 @@
 import { MAX_PLAYER_NAME_LENGTH } from '../limits.js';
 import { normalizeText, truncateText } from '../text.js';
-import { hasGoalkeeperMark, removeGoalkeeperWords } from './vocabulary.js';
+import { hasGoalkeeperMark, hasOnlyGoalkeeperWords, removeGoalkeeperWords } from './vocabulary.js';
 
 const MAX_SOURCE_TEXT_LENGTH = 80;
 
@@ -12,7 +12,9 @@ const TRIMMED_PATTERN = /[\p{L}\p{N}"“'‘](?:.*[^ .…,;:：!?_=|/~+–—-])
 
 const LEADING_NOTE_PATTERN = /^[^\p{L}\p{N}([]*[([][^)\]]*[)\]]/u;
 const OPENING_BRACKET_PATTERN = /[([{（]/;
-const NOTE_SEPARATOR_PATTERN = / [–—-]|[–—-] |~/;
+
+// A comma starts a note in "Ana, paid", but not in "Lima, Rui" or "lima, rui".
+const NOTE_SEPARATOR_PATTERN = / [–—-]|[–—-] |~|, (?=\p{Ll})(?<=\p{Lu}.*)/u;
 
 const STRUCK_NAME_PATTERN = /^[^\p{L}~]*~+[^~]+~/u;
 const STRUCK_NOTE_PATTERN = /~[^~]+~/g;
@@ -22,6 +24,10 @@ const GUEST_COUNT_PATTERN = /\+ ?([1-9])(?![ -]?\d)/;
 
 export function hasLetter(text) {
   return /\p{L}/u.test(text);
+}
+
+export function startsInLowerCase(text) {
+  return /^\p{Ll}/u.test(text);
 }
 
 export function hasLetterOrDigit(text) {
@@ -42,13 +48,20 @@ export function shortenText(text, maxLength) {
 }
 
 function extractName(text) {
-  const [textBeforeBracket] = text.replace(LEADING_NOTE_PATTERN, '').split(OPENING_BRACKET_PATTERN);
+  const [textBeforeBracket, bracketText] = text
+    .replace(LEADING_NOTE_PATTERN, '')
+    .split(OPENING_BRACKET_PATTERN);
   const parts = textBeforeBracket.split(NOTE_SEPARATOR_PATTERN);
   for (const part of parts) {
     const name = removeDecoration(removeGoalkeeperWords(part));
     if (hasLetter(name)) return name;
   }
-  // "Keeper 2" and a phone number stand for a person, while "GK:" labels an empty slot.
+  // "GK" labels a slot, which is empty unless a name follows, as in "GK (Ana)".
+  if (hasOnlyGoalkeeperWords(textBeforeBracket)) {
+    const bracketName = extractName(bracketText?.split(/[)\]}）]/)[0] ?? '');
+    return hasLetter(bracketName) ? bracketName : '';
+  }
+  // "Keeper 2" and a phone number stand for a person, while "Keeper 2:" labels an empty slot.
   const name = /[:–—-]$/.test(textBeforeBracket.trim()) ? '' : removeDecoration(parts[0]);
   return hasLetterOrDigit(name) ? name : '';
 }
@@ -83,4 +96,9 @@ export function parseNameText(sourceText) {
     isGoalkeeper: undefined,
   }));
   return [player, ...guests];
+}
+
+/** Returns unselected entries for a text that may be a player, title, header or footer. */
+export function parseUncertainText(sourceText) {
+  return parseNameText(sourceText).map((entry) => ({ ...entry, isIncluded: false }));
 }

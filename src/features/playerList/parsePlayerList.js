@@ -1,7 +1,9 @@
 import { RuleError } from '../RuleError.js';
 import { normalizeText } from '../text.js';
+import { hasLetter } from './parseNameText.js';
 import { readSections } from './readSections.js';
 import { readTable } from './readTable.js';
+import { removeChatPrefixes } from './removeChatPrefixes.js';
 import { splitMarkedList } from './splitMarkedList.js';
 import { splitPlainList } from './splitPlainList.js';
 import { splitTable } from './splitTable.js';
@@ -10,7 +12,15 @@ import { splitTable } from './splitTable.js';
 export const MAX_LIST_LENGTH = 100_000;
 export const MAX_LIST_NAME_COUNT = 500;
 
+/** A text with more lines that have a letter is refused unparsed, each line counted as a name. */
+const MAX_LINE_COUNT = 4 * MAX_LIST_NAME_COUNT;
+
 const LINE_END_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+
+function createNameCountError(nameCount) {
+  const message = `nameCount must be at most ${MAX_LIST_NAME_COUNT}, received ${nameCount}`;
+  return new RuleError('tooManyNames', message, { nameCount });
+}
 
 function readLines(rawLines) {
   const rows = splitTable(rawLines);
@@ -35,12 +45,13 @@ export function parsePlayerList(text) {
     throw new RuleError('listTooLong', message, { characterCount: text.length });
   }
 
-  const result = readLines(text.split(LINE_END_PATTERN));
+  const rawLines = text.split(LINE_END_PATTERN);
+  const lineCount = rawLines.filter(hasLetter).length;
+  if (lineCount > MAX_LINE_COUNT) throw createNameCountError(lineCount);
+
+  const result = readLines(removeChatPrefixes(rawLines));
   const nameCount = result.entries.length;
   if (nameCount === 0) throw new RuleError('noNames', 'text must contain at least one name');
-  if (nameCount > MAX_LIST_NAME_COUNT) {
-    const message = `nameCount must be at most ${MAX_LIST_NAME_COUNT}, received ${nameCount}`;
-    throw new RuleError('tooManyNames', message, { nameCount });
-  }
+  if (nameCount > MAX_LIST_NAME_COUNT) throw createNameCountError(nameCount);
   return result;
 }

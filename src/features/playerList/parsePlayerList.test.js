@@ -238,6 +238,199 @@ describe('tables', () => {
   });
 });
 
+describe('goalkeeper headings', () => {
+  test.each([
+    '⚽🥅🧤',
+    '🧤',
+    'Need a keeper!',
+    'Goal Arena 8pm',
+    'Arena Show Gol',
+    'Goal: have fun',
+  ])('the title %j marks no goalkeeper', (title) => {
+    expect(readNames(`${title}\n1. Ana\n2. Bo`).included).toEqual(['Ana', 'Bo']);
+  });
+
+  test.each([
+    '🥅 *GOLEIROS* 🧤',
+    '2 keepers:',
+    'Keepers x2',
+    'Keepers [max 2]',
+    'Keepers - they play for free',
+  ])('%j heads the goalkeepers', (heading) => {
+    expect(readNames(`1. Ana\n${heading}\n1. Bo`).included).toEqual(['Ana', 'Bo [GK]']);
+  });
+
+  testCases([
+    [
+      'a title with a glove does not displace the goalkeepers',
+      'Futebol quinta 🧤⚽\n1. Ana\nGoleiros\n1. Dan\nEspera\n1. Eva',
+      ['Ana', 'Dan [GK]'],
+      ['Eva'],
+    ],
+    [
+      'mixed emoji above the first section are a title',
+      '⚽🥅🧤\n1. Ana\nSubs\n1. Bo',
+      ['Ana'],
+      ['Bo'],
+    ],
+    [
+      'a glove may head the first of several sections',
+      '🧤\n1. Ana\nOutfield\n1. Bo',
+      ['Ana [GK]', 'Bo'],
+    ],
+  ]);
+});
+
+describe('irregular marked lists', () => {
+  testCases([
+    [
+      'a chat prefix is dropped',
+      '[10/01, 20:15] Ana: 1. Ana\n2. Ben\nReserves\n1. Dan',
+      ['Ana', 'Ben'],
+      ['Dan'],
+    ],
+    ['a chat prefix may precede a bullet', '10/01/27, 20:15 - Bo: - Ana\n- Ben', ['Ana', 'Ben']],
+    ['a chat prefix may precede a plain name', '[8:15 PM, 1/10/2027] Bo: Ana\nBen', ['Ana', 'Ben']],
+    [
+      'number 1 may share a line with its heading',
+      'Friday 1. Ana\n2. Ben\nKeepers: 1. Cy\n2. Di',
+      ['Ana', 'Ben', 'Cy [GK]', 'Di [GK]'],
+    ],
+    [
+      'a sequence above number 1 is kept',
+      '2. Ben\n3. Carl\nReserves\n1. Dan',
+      ['Ben', 'Carl'],
+      ['Dan'],
+    ],
+    [
+      'consecutive numbers in a title start no list',
+      '7 a side\n8 pm\n1. Ana\n2. Bo',
+      ['Ana', 'Bo'],
+    ],
+    [
+      'a line that fills a skipped number is a name',
+      '1. Ana\n2. Ben\nCarl\n4. Dan',
+      ['Ana', 'Ben', 'Carl', 'Dan'],
+    ],
+    ['a line with a colon fills no skipped number', '1. Ana\nSubs:\n3. Dan', ['Ana'], ['Dan']],
+    [
+      'a goalkeeper heading fills no skipped number',
+      '1. Ana\nKeepers\n3. Dan',
+      ['Ana', 'Dan [GK]'],
+    ],
+    [
+      'a quantity next to the list is unselected',
+      '1. Ana\n2. Ben\n5 euros each',
+      ['Ana', 'Ben'],
+      ['5 euros each'],
+    ],
+    [
+      'a name after a bare number may skip a number',
+      '1. Ana\n2. Ben\n5 Dan',
+      ['Ana', 'Ben', 'Dan'],
+    ],
+    [
+      'text between two bullets is a heading',
+      '1. Ana\n2. Ben\n- Reserves -\n3. Dan',
+      ['Ana', 'Ben'],
+      ['Dan'],
+    ],
+    ['a goalkeeper word alone is an empty slot', '1. GK\n2. GK\n3. Ana\n4. Ben', ['Ana', 'Ben']],
+    ['a goalkeeper slot may have its name in brackets', '1. GK (Dan)\n2. Ana', ['Dan [GK]', 'Ana']],
+  ]);
+});
+
+describe('lists with delimiters', () => {
+  testCases([
+    [
+      'commas in brackets make no table',
+      '1 Ana\n2 Ben (GK, late)\n3 Carl (paid, car)\n4 Dan',
+      ['Ana', 'Ben [GK]', 'Carl', 'Dan'],
+    ],
+    ['a comma in brackets splits no cell', 'Ana (GK, late),7\nBo,5', ['Ana [GK] =7', 'Bo =5']],
+    ['a bare number is a mark before a comma', '1 Ana, paid\n2 Ben, paid', ['Ana', 'Ben']],
+    ['a mark in a name cell is removed', '1 Ana\t7\n2 Ben\t5', ['Ana =7', 'Ben =5']],
+    ['a name in a table may start with a number', '50 Cent,7\nAna,5', ['50 Cent =7', 'Ana =5']],
+    [
+      'names above comma lines are kept',
+      'Ana\nBen\nCarl, late\nDan, paid',
+      ['Ana', 'Ben', 'Carl', 'Dan'],
+    ],
+    [
+      'names above tab lines are kept',
+      'Ana\nBen\nCarl\tGK\nDan\tGK',
+      ['Ana', 'Ben', 'Carl [GK]', 'Dan [GK]'],
+    ],
+    [
+      'lines above a blank line are unselected',
+      'Ana\nBen\n\nCarl\tGK\nDan\tGK',
+      ['Carl [GK]', 'Dan [GK]'],
+      ['Ana', 'Ben'],
+    ],
+    [
+      'several lines below a blank line are unselected',
+      'Carl\tGK\nDan\tGK\n\nAna\nBen',
+      ['Carl [GK]', 'Dan [GK]'],
+      ['Ana', 'Ben'],
+    ],
+    ['a heading above a table is no name', 'Friday:\nAna,7\nBo,5', ['Ana =7', 'Bo =5']],
+    [
+      'a label before names is a heading',
+      'Playing: Ana, Ben, Carl\nOut: Dan, Eva',
+      ['Ana', 'Ben', 'Carl'],
+      ['Dan', 'Eva'],
+    ],
+    ['pairs of names make no table', 'Ana, Ben\nCarl, Dan', ['Ana, Ben', 'Carl, Dan']],
+    ['a later label may have one name', 'Playing: Ana, Ben\nOut: Dan', ['Ana', 'Ben'], ['Dan']],
+    [
+      'a goalkeeper label covers only its line',
+      'GK: Ana, Ben\nCarl',
+      ['Ana [GK]', 'Ben [GK]', 'Carl'],
+    ],
+    [
+      'lines of several names make no table',
+      'Ana, Ben, Carl\nDan, Eva, Fay',
+      ['Ana', 'Ben', 'Carl', 'Dan', 'Eva', 'Fay'],
+    ],
+  ]);
+});
+
+describe('irregular tables', () => {
+  testCases([
+    [
+      'a goalkeeper word above ratings is a value',
+      'Ana\tGK\nBen\t7\nCarl\t6',
+      ['Ana [GK]', 'Ben =7', 'Carl =6'],
+    ],
+    [
+      'a placeholder above ratings is a value',
+      'Ana\tn/a\nBen\t7\nCarl\t6',
+      ['Ana', 'Ben =7', 'Carl =6'],
+    ],
+    [
+      'text that its column repeats is a value',
+      'Ana\tnew\nBen\t7\nCy\tnew\nDi\t6',
+      ['Ana', 'Ben =7', 'Cy', 'Di =6'],
+    ],
+    [
+      'a row that may be the header is unselected',
+      'Ana\tInjured\nBen\t7\nCarl\t6',
+      ['Ben =7', 'Carl =6'],
+      ['Ana'],
+    ],
+    ['a column of roles is not the name', 'GK\tAna\nDEF\tBen', ['Ana [GK]', 'Ben']],
+    ['row numbers may have gaps', '1\tAna\n2\tBen\n4\tCarl\n7\tDan', ['Ana', 'Ben', 'Carl', 'Dan']],
+    [
+      'row numbers with gaps leave the rating',
+      '#,Name,Rating\n1,Ana,7\n2,Ben,8\n4,Carl,9',
+      ['Ana =7', 'Ben =8', 'Carl =9'],
+    ],
+    ['row numbers may restart', '1\tAna\n2\tBen\n1\tCarl', ['Ana', 'Ben', 'Carl']],
+    ['row numbers may have punctuation', '1.;Ana;7\n2.;Ben;8', ['Ana =7', 'Ben =8']],
+    ['a line without a row number is unselected', 'Ana\n2\tBen\n3\tCarl', ['Ben', 'Carl'], ['Ana']],
+  ]);
+});
+
 describe('limits', () => {
   test('accepts MAX_LIST_LENGTH characters', () => {
     expect(readNames('Ana'.padEnd(MAX_LIST_LENGTH)).included).toEqual(['Ana']);
@@ -252,6 +445,7 @@ describe('limits', () => {
   test.each([
     ['too many characters', 'listTooLong', 'a\n'.repeat(MAX_LIST_LENGTH / 2 + 1)],
     ['too many names', 'tooManyNames', createNames(MAX_LIST_NAME_COUNT + 1).join('\n')],
+    ['too many lines', 'tooManyNames', `${'a\n'.repeat(5000)}1. Ana\n2. Bo`],
     ['an empty text', 'noNames', ''],
     ['only symbols', 'noNames', '⚽ \u200b\n...'],
     ['only empty slots', 'noNames', 'Friday\n1.\n2.'],

@@ -1,13 +1,34 @@
-import { parseNameText, removeDecoration, shortenText } from './parseNameText.js';
-import { hasGoalkeeperMark, listWords } from './vocabulary.js';
+import { isGoalkeeperHeading, listHeadingWords } from './headings.js';
+import {
+  parseNameText,
+  parseUncertainText,
+  removeDecoration,
+  shortenText,
+} from './parseNameText.js';
 
 const MAX_HEADING_LENGTH = 60;
-const MAX_GOALKEEPER_HEADING_WORD_COUNT = 3;
+const OTHER_EMOJI_PATTERN = /(?!🧤)\p{Extended_Pictographic}/u;
 
-/** A title that only mentions goalkeepers, such as "Friday (2 keepers needed)", is not theirs. */
-function isGoalkeeperHeading(heading) {
-  const [label] = heading.split(/[(:]/);
-  return hasGoalkeeperMark(label) && listWords(label).length <= MAX_GOALKEEPER_HEADING_WORD_COUNT;
+/** Emoji above the first section are a title, unless they are all gloves and a section follows. */
+function isEmojiTitle({ heading }, sections) {
+  return (
+    listHeadingWords(heading).length === 0 &&
+    (sections.length === 1 || OTHER_EMOJI_PATTERN.test(heading))
+  );
+}
+
+/** Includes a heading that repeats a word of an earlier one: "Keepers", then "Reserve keepers". */
+function findGoalkeeperSections(sections) {
+  const goalkeeperSections = new Set();
+  const earlierWords = new Set();
+  sections.forEach((section, index) => {
+    if (index === 0 && isEmojiTitle(section, sections)) return;
+    const words = listHeadingWords(section.heading);
+    if (isGoalkeeperHeading(section.heading)) words.forEach((word) => earlierWords.add(word));
+    else if (!words.some((word) => earlierWords.has(word))) return;
+    goalkeeperSections.add(section);
+  });
+  return goalkeeperSections;
 }
 
 /**
@@ -15,9 +36,7 @@ function isGoalkeeperHeading(heading) {
  * play; the entries of the rest are unselected and carry their heading.
  */
 export function readSections(sections) {
-  const goalkeeperSections = new Set(
-    sections.filter(({ heading }) => isGoalkeeperHeading(heading)),
-  );
+  const goalkeeperSections = findGoalkeeperSections(sections);
   const playingSections = [
     sections.find((section) => goalkeeperSections.has(section)),
     sections.find((section) => !goalkeeperSections.has(section) && !section.isTitle),
@@ -29,8 +48,9 @@ export function readSections(sections) {
       ...(goalkeeperSections.has(section) && { isGoalkeeper: true }),
       ...(!playingSections.includes(section) && { isIncluded: false, heading }),
     };
-    return section.nameTexts
+    const entries = section.nameTexts
       .flatMap(parseNameText)
       .map((entry) => ({ ...entry, ...sectionFields }));
+    return [...entries, ...(section.uncertainTexts ?? []).flatMap(parseUncertainText)];
   });
 }

@@ -1,9 +1,10 @@
 import { MAX_RATING, MIN_RATING } from '../limits.js';
 import { roundRating } from '../players/playerSchema.js';
 import { findTableBody } from './findTableBody.js';
-import { hasLetter, parseNameText } from './parseNameText.js';
+import { parseMark } from './parseMark.js';
+import { hasLetter, parseNameText, parseUncertainText } from './parseNameText.js';
 import { parseCellNumber } from './splitTable.js';
-import { hasGoalkeeperMark, scoreNameHeading } from './vocabulary.js';
+import { hasGoalkeeperMark, hasOnlyGoalkeeperWords, scoreNameHeading } from './vocabulary.js';
 
 // A checked cell, as spreadsheets and forms export it.
 const CHECKED_PATTERN = /^(?:true|1|x|y|yes|sim?|sí|oui|ja|[✓✔✅]\ufe0f?)$/i;
@@ -24,12 +25,20 @@ function listColumns(header, rows) {
 
 const isNumeric = ({ numbers, texts }) => numbers.length > 0 && numbers.length >= texts.length;
 
-/** Returns the text column that is headed as the name, or else the first one. */
+/** A column with a goalkeeper word holds roles if the next has as many distinct texts. */
+function findFirstNameColumn([firstColumn, nextColumn]) {
+  const hasRoles =
+    firstColumn?.texts.some(hasOnlyGoalkeeperWords) &&
+    new Set(nextColumn?.texts).size >= firstColumn.texts.length;
+  return hasRoles ? nextColumn : firstColumn;
+}
+
+/** Returns the text column that is headed as the name, or else the first one without roles. */
 function findNameColumn(columns) {
   const textColumns = columns.filter((column) => column.texts.length > 0 && !isNumeric(column));
   const findByScore = (score) =>
     textColumns.find(({ heading }) => scoreNameHeading(heading) === score);
-  return findByScore(2) ?? findByScore(1) ?? textColumns[0];
+  return findByScore(2) ?? findByScore(1) ?? findFirstNameColumn(textColumns);
 }
 
 /** A column headed "GK" holds check marks, unless it rates goalkeeping. */
@@ -37,12 +46,22 @@ function isGoalkeeperColumn({ heading, numbers }) {
   return hasGoalkeeperMark(heading) && numbers.every((number) => number <= 1);
 }
 
-/** After the name, only a count from 0 or 1 beside other numbers is taken for row numbers. */
+/**
+ * Before the name, row numbers are increasing integers, which may restart at their first if it is 0
+ * or 1. After the name, they are only a count from 0 or 1 beside other numbers.
+ */
 function hasRowNumbers({ index, numbers }, nameColumn, numericColumnCount) {
-  return (
-    numbers.every((number, rowIndex) => number === numbers[0] + rowIndex) &&
-    (index < nameColumn.index || (numbers[0] <= 1 && numbers.length > 1 && numericColumnCount > 1))
-  );
+  const [firstNumber] = numbers;
+  if (index < nameColumn.index) {
+    const isRestart = (number) => number === firstNumber && number <= 1;
+    return numbers.every(
+      (number, rowIndex) =>
+        Number.isInteger(number) &&
+        (rowIndex === 0 || number > numbers[rowIndex - 1] || isRestart(number)),
+    );
+  }
+  const isCount = numbers.every((number, rowIndex) => number === firstNumber + rowIndex);
+  return isCount && firstNumber <= 1 && numbers.length > 1 && numericColumnCount > 1;
 }
 
 /** Returns { ratingColumn, ratingProblem }. */
@@ -63,16 +82,30 @@ function findRatingColumn(columns, nameColumn) {
 
 /** Returns { entries, ratingProblem } for the rows of a table. */
 export function readTable(allRows) {
-  const { header, rows } = findTableBody(allRows);
-  const columns = listColumns(header, rows);
+  const { header, rows, rowsAbove, rowsBelow } = findTableBody(allRows);
+  const columns = listColumns(
+    header,
+    rows.filter((row) => row.length > 1),
+  );
   const nameColumn = findNameColumn(columns);
   if (!nameColumn) return { entries: [], ratingProblem: null };
 
   const { ratingColumn, ratingProblem } = findRatingColumn(columns, nameColumn);
   const goalkeeperColumn = columns.find(isGoalkeeperColumn);
 
+  const hasMarks = nameColumn.texts.filter(parseMark).length > 1;
+  const getNameText = (row) => {
+    const cell = row[row.length === 1 ? 0 : nameColumn.index] ?? '';
+    return hasMarks ? (parseMark(cell)?.text ?? cell) : cell;
+  };
+  const readUncertainRow = (row) => {
+    const text = getNameText(row);
+    return hasLetter(text) ? parseUncertainText(text) : [];
+  };
+
   const entries = rows.flatMap((row) => {
-    const [player, ...guests] = parseNameText(row[nameColumn.index] ?? '');
+    if (row.length <= nameColumn.index) return readUncertainRow(row);
+    const [player, ...guests] = parseNameText(getNameText(row));
     if (!player) return [];
     const number = ratingColumn && parseCellNumber(row[ratingColumn.index]);
     const rating = number === undefined ? undefined : roundRating(number);
@@ -80,5 +113,12 @@ export function readTable(allRows) {
     const isGoalkeeper = isChecked || row.some(hasGoalkeeperMark) || undefined;
     return [{ ...player, rating, isGoalkeeper }, ...guests];
   });
-  return { entries, ratingProblem };
+  return {
+    entries: [
+      ...rowsAbove.flatMap(readUncertainRow),
+      ...entries,
+      ...rowsBelow.flatMap(readUncertainRow),
+    ],
+    ratingProblem,
+  };
 }

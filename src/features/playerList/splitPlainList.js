@@ -1,10 +1,11 @@
 import { normalizeText } from '../text.js';
+import { isGoalkeeperHeading } from './headings.js';
 import { endsWithColon, parseMark } from './parseMark.js';
-import { hasLetterOrDigit } from './parseNameText.js';
+import { hasLetterOrDigit, startsInLowerCase } from './parseNameText.js';
 import { hasOnlyNameHeadingWords } from './vocabulary.js';
 
-const LABEL_PATTERN = /^[^:]*: /;
-const NOTE_OR_SEPARATOR_PATTERN = /(\([^()]*\))|[,;\t，،]/g;
+const LABEL_PATTERN = /^[^:,;([]*: /;
+const NOTE_OR_SEPARATOR_PATTERN = /(\([^()]*\)|\[[^[\]]*\])|[,;\t，،]/g;
 
 // A digit that is not a guest count.
 const DIGIT_PATTERN = /(?:^|[^+])\d/;
@@ -26,7 +27,7 @@ function removeLoneMark(line) {
 }
 
 /** Text above the first heading is a title if it is the shorter, and one line or with a digit. */
-function isTitle({ heading, nameTexts }, nextSection) {
+function isTitleSection({ heading, nameTexts }, nextSection) {
   return (
     heading === '' &&
     nameTexts.length < nextSection?.nameTexts.length &&
@@ -34,14 +35,40 @@ function isTitle({ heading, nameTexts }, nextSection) {
   );
 }
 
-/** Returns [{ heading, rawLines }]. The header of a copied spreadsheet column is a heading too. */
+/** True for "Out: Ana, Bo", but not for "Ana: paid, late" or "When: 8pm, Rec". */
+export function isLabeledNameList(rawLine) {
+  const text = rawLine.replace(LABEL_PATTERN, '');
+  const isNote = startsInLowerCase(text) && !startsInLowerCase(rawLine);
+  return (
+    text !== rawLine && !isNote && !DIGIT_PATTERN.test(text) && splitAtCommas(text, true).length > 1
+  );
+}
+
+/**
+ * Returns [{ heading, rawLines }]. The header of a copied spreadsheet column is a heading too, and
+ * so is each label from the first labeled name list on. A goalkeeper label covers only its line.
+ */
 function groupByHeading(rawLines) {
-  const groups = [{ heading: '', rawLines: [] }];
-  rawLines.filter(hasLetterOrDigit).forEach((rawLine, index) => {
+  const lines = rawLines.filter(hasLetterOrDigit);
+  const labelStartIndex = lines.findIndex(isLabeledNameList);
+  const groups = [];
+  const addGroup = (heading, groupLines = []) => {
+    groups.push({ heading, rawLines: groupLines });
+    return groups.at(-1);
+  };
+  let currentGroup = addGroup('');
+  lines.forEach((rawLine, index) => {
     const line = normalizeText(rawLine);
-    const isHeading = endsWithColon(line) || (index === 0 && hasOnlyNameHeadingWords(line));
-    if (isHeading) groups.push({ heading: line, rawLines: [] });
-    else groups.at(-1).rawLines.push(rawLine);
+    const label =
+      labelStartIndex === -1 ? '' : normalizeText(LABEL_PATTERN.exec(rawLine)?.[0] ?? '');
+    const splitNames = () => splitAtCommas(rawLine.replace(LABEL_PATTERN, ''), true);
+    if (endsWithColon(line) || (index === 0 && hasOnlyNameHeadingWords(line))) {
+      currentGroup = addGroup(line);
+    } else if (label && isGoalkeeperHeading(label)) {
+      addGroup(label, splitNames());
+      if (currentGroup.rawLines.length === 0) currentGroup = addGroup(currentGroup.heading);
+    } else if (label && index >= labelStartIndex) currentGroup = addGroup(label, splitNames());
+    else currentGroup.rawLines.push(rawLine);
   });
   return groups.filter((group) => group.rawLines.length > 0);
 }
@@ -56,6 +83,6 @@ export function splitPlainList(rawLines) {
   }));
   return sections.map((section, index) => ({
     ...section,
-    isTitle: isTitle(section, sections[index + 1]),
+    isTitle: isTitleSection(section, sections[index + 1]),
   }));
 }

@@ -29,6 +29,11 @@ export function hasGoalkeeperMark(text) {
   return text.includes('🧤') || listWords(text).some((word) => GOALKEEPER_WORDS.has(word));
 }
 
+export function hasOnlyGoalkeeperWords(text) {
+  const words = listWords(text);
+  return words.length > 0 && words.every((word) => GOALKEEPER_WORDS.has(word));
+}
+
 export function removeGoalkeeperWords(text) {
   return text.replace(WORD_PATTERN, (word) => (GOALKEEPER_WORDS.has(foldWord(word)) ? '' : word));
 }
