@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ErrorBoundary } from './src/components/ErrorBoundary.js';
+import { ScreenSizeProvider } from './src/components/ScreenSize.js';
 import { createTapGuard, TapGuardContext } from './src/components/tapGuard.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { CrashScreen } from './src/screens/fallback/CrashScreen.js';
@@ -34,9 +35,21 @@ function useAppStore(services) {
   return store;
 }
 
+function Screens({ isSchemaNewer, onError }) {
+  const [tapGuard] = useState(createTapGuard);
+  return (
+    <ScreenSizeProvider>
+      <TapGuardContext value={tapGuard}>
+        <ErrorBoundary fallback={CrashScreen} onError={onError}>
+          {isSchemaNewer ? <UpdateRequiredScreen /> : <RootNavigator />}
+        </ErrorBoundary>
+      </TapGuardContext>
+    </ScreenSizeProvider>
+  );
+}
+
 export default function App({ services }) {
   const store = useAppStore(services);
-  const [tapGuard] = useState(createTapGuard);
   const loadStatus = useStore(store, (state) => state.loadStatus);
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   // After a font error the app is still usable in the system font.
@@ -57,14 +70,10 @@ export default function App({ services }) {
         <ServicesContext value={services}>
           <StoreContext value={store}>
             {isReady && (
-              <TapGuardContext value={tapGuard}>
-                <ErrorBoundary
-                  fallback={CrashScreen}
-                  onError={(error) => services.logError('Rendering', error)}
-                >
-                  {loadStatus === 'newerSchema' ? <UpdateRequiredScreen /> : <RootNavigator />}
-                </ErrorBoundary>
-              </TapGuardContext>
+              <Screens
+                isSchemaNewer={loadStatus === 'newerSchema'}
+                onError={(error) => services.logError('Rendering', error)}
+              />
             )}
           </StoreContext>
         </ServicesContext>

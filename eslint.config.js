@@ -135,7 +135,9 @@ export default [
   {
     files: APP_FILES,
     ignores: JEST_FILES,
-    languageOptions: { globals: { requestAnimationFrame: 'readonly' } },
+    languageOptions: {
+      globals: { requestAnimationFrame: 'readonly', cancelAnimationFrame: 'readonly' },
+    },
     rules: appRules,
   },
   {

@@ -32,9 +32,9 @@ function getRowOffset(element) {
 }
 
 /** Returns controls of a RecyclingList from top to bottom; their order in the tree is arbitrary. */
-export function listRowControls(role, options) {
+function listRowControls(role) {
   return screen
-    .queryAllByRole(role, options)
+    .queryAllByRole(role)
     .sort((first, second) => getRowOffset(first) - getRowOffset(second));
 }
 

@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors } from '../theme/colors.js';
 import { spacing } from '../theme/layout.js';
 import { Caption } from './AppText.js';
 import { ChevronRightIcon } from './icons.js';
 import { NameText } from './NameText.js';
+import { useScreenSize } from './ScreenSize.js';
 import { Column } from './Stack.js';
 import { TouchTarget } from './TouchTarget.js';
 
@@ -34,7 +35,7 @@ export function MenuRow({
   isBusy = false,
   onPress,
 }) {
-  const { width } = useWindowDimensions();
+  const { width } = useScreenSize();
   const { iconColor, textColor } = VARIANTS[variant];
   return (
     <TouchTarget

@@ -3,7 +3,7 @@ import { fonts, textStyles } from '../theme/typography.js';
 import { AppText } from './AppText.js';
 import { CaptureContext } from './CaptureContext.js';
 import { fitName } from './fitName.js';
-import { useFontScale } from './useFontScale.js';
+import { useFontScale } from './ScreenSize.js';
 
 const MIN_SHOWN_FONT_SIZE = 11;
 
@@ -24,7 +24,7 @@ export function useNameFitter() {
     });
 }
 
-/** A name that wraps between words and never inside one. `width` is the room that it has. */
+/** A name that wraps between words and never inside one. `width` is the available width. */
 export function NameText({ name, variant, width, maxLineCount = 2, style, ...props }) {
   const isCaptured = useContext(CaptureContext);
   const fitToWidth = useNameFitter();

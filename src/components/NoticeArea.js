@@ -1,11 +1,12 @@
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../theme/layout.js';
+import { useScreenSize } from './ScreenSize.js';
 
 const MAX_HEIGHT_SHARE = 0.27;
 
 /** Holds notices in a fixed part of a screen. They scroll rather than hide the screen's content. */
 export function NoticeArea({ children }) {
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_SHARE;
+  const maxHeight = useScreenSize().height * MAX_HEIGHT_SHARE;
   return (
     <ScrollView
       persistentScrollbar

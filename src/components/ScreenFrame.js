@@ -28,7 +28,7 @@ export function ScreenScrollView({ children }) {
 
 /** The background, safe areas and fixed parts of a screen. `overlay` floats above the footer. */
 export function ScreenFrame({ header, footer, overlay, hasTabBar, children }) {
-  // The height never shrinks, because that would move the rows under a finger.
+  // The height never shrinks, because that would shift the rows during a touch.
   const [overlayHeight, setOverlayHeight] = useState(0);
   function measureOverlay({ nativeEvent: { layout } }) {
     if (layout.height > overlayHeight) setOverlayHeight(layout.height);

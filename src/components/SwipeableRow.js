@@ -36,13 +36,14 @@ function Content() {
   return useContext(ContentContext);
 }
 
-function Swipeable({ swipeableRef, onOpenRef }) {
+function Swipeable({ swipeableRef, hasOpenedRef, onOpenRef }) {
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={renderDeletePanel}
+      onSwipeableWillOpen={() => (hasOpenedRef.current = true)}
       onSwipeableOpen={() => onOpenRef.current()}
     >
       <Content />
@@ -53,11 +54,12 @@ function Swipeable({ swipeableRef, onOpenRef }) {
 /**
  * Calls onDelete once the row has been swiped out to the left, and slides back if that returns
  * false. ReanimatedSwipeable rebuilds its gestures on every render, so `children` reach it by
- * context and onDelete by a ref.
+ * context and onDelete by a ref. React Compiler then never renders Swipeable again.
  */
 export function SwipeableRow({ entryId, onDelete, children }) {
   const { activateGuard } = useTapGuard();
   const swipeableRef = useRef(null);
+  const hasOpenedRef = useRef(false);
   const onOpenRef = useRef(null);
   const entryIdRef = useRef(entryId);
 
@@ -67,13 +69,18 @@ export function SwipeableRow({ entryId, onDelete, children }) {
       if (!onDelete()) swipeableRef.current.close();
     };
     // The list recycles a row for another entry, which must not inherit its swipe.
-    if (entryIdRef.current !== entryId) swipeableRef.current.reset();
+    if (hasOpenedRef.current && entryIdRef.current !== entryId) {
+      hasOpenedRef.current = false;
+      swipeableRef.current.reset();
+      // reset() leaves the open row's tap gesture enabled, and close() disables it.
+      swipeableRef.current.close();
+    }
     entryIdRef.current = entryId;
   });
 
   return (
     <ContentContext value={children}>
-      <Swipeable swipeableRef={swipeableRef} onOpenRef={onOpenRef} />
+      <Swipeable swipeableRef={swipeableRef} hasOpenedRef={hasOpenedRef} onOpenRef={onOpenRef} />
     </ContentContext>
   );
 }

@@ -5,6 +5,7 @@ export const RATING_STEP = 0.5;
 export const MIN_TEAM_COUNT = 2;
 export const MAX_TEAM_COUNT = 4;
 export const MIN_TEAM_SIZE = 2;
+export const MIN_MATCH_SIZE = MIN_TEAM_COUNT * MIN_TEAM_SIZE;
 export const MAX_RANDOMNESS = 100;
 
 // Text lengths are counted in code points.

@@ -15,8 +15,8 @@ const INITIAL_STATE = {
   // Stored: players (sorted by name), setups, currentSetup, recentSplits and settings.
   ...DEFAULT_VALUES,
 
-  matchChoices: {}, // { teamCount, randomness, format }, where the user left the defaults
-  viewedSetupId: null,
+  matchChoices: {}, // where the user left the defaults in Match setup
+  viewedSetup: null, // the saved setup that Teams shows in place of the current one
   undoSteps: [], // newest first
   pendingDeletion: null,
 

@@ -1,17 +1,12 @@
 import { findSavedCopy, getSaveTime } from '../features/setups/savedSetups.js';
 
-/** Returns the saved setup that the user is looking at, if any. */
-export function selectViewedSetup({ setups, viewedSetupId }) {
-  return viewedSetupId === null ? undefined : setups.find(({ id }) => id === viewedSetupId);
-}
-
 /** Returns the setup that Teams shows. */
 export function selectShownSetup(state) {
-  return selectViewedSetup(state) ?? state.currentSetup;
+  return state.viewedSetup ?? state.currentSetup;
 }
 
 export function selectCanUndo(state) {
-  return state.undoSteps.length > 0 && !selectViewedSetup(state);
+  return state.undoSteps.length > 0 && !state.viewedSetup;
 }
 
 /** Returns when `setup` was saved as it is now, or null. A failed write leaves that in doubt. */

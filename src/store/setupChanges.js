@@ -4,7 +4,7 @@
 import { changeAvailability } from '../features/players/roster.js';
 import { addRecentSplit } from '../features/setups/recentSplits.js';
 import { findPlayer, getSplit } from '../features/setups/setup.js';
-import { selectShownSetup, selectViewedSetup } from './selectors.js';
+import { selectShownSetup } from './selectors.js';
 
 const MAX_UNDO_STEP_COUNT = 20;
 
@@ -16,11 +16,11 @@ export function listRecentSplits(state) {
 
 /** Makes `setup` the current teams, as a new entry of the recent splits. */
 export function buildDrawChanges(state, setup, stepFields) {
-  const previousSetup = state.currentSetup ?? selectViewedSetup(state);
+  const previousSetup = state.currentSetup ?? state.viewedSetup;
   const steps = previousSetup ? [{ setup: previousSetup, ...stepFields }] : [];
   return {
     currentSetup: setup,
-    viewedSetupId: null,
+    viewedSetup: null,
     undoSteps: [...steps, ...state.undoSteps].slice(0, MAX_UNDO_STEP_COUNT),
     recentSplits: addRecentSplit(listRecentSplits(state), getSplit(setup)),
   };

@@ -41,6 +41,15 @@ test('keeps the choices while the user goes back to the roster', async () => {
   expect(getControl('4', 'radio')).toBeChecked();
 });
 
+test('drops a chosen format when the team size changes', async () => {
+  await renderMatchSetup(20, 0);
+  await selectOption('11v11');
+
+  await selectOption('4');
+
+  expect(getControl('5v5', 'radio')).toBeChecked();
+});
+
 test('returns to the defaults when those change', async () => {
   await renderMatchSetup(12, 0);
   await selectOption('4');

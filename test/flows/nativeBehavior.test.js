@@ -11,6 +11,7 @@ import {
   press,
   pressAfter,
   renderApp,
+  typeText,
 } from '../renderApp.js';
 import { pickFile, renderTeams } from '../userSteps.js';
 
@@ -42,6 +43,18 @@ test('a snackbar is visible without its animation', async () => {
   await press('Select none');
 
   expect(screen.getByText('4 players unselected')).toBeVisible();
+});
+
+test('a row’s late layout event is ignored after a search has shortened the list', async () => {
+  await renderApp({ players });
+  const cells = screen.UNSAFE_root.findAll(
+    ({ type, props }) => type === 'View' && props.onLayout && props.style?.top >= 0,
+  );
+  const { onLayout } = cells.at(-1).props;
+
+  await typeText('Search players', 'P0');
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 400, height: 50 } } })).not.toThrow();
 });
 
 describe('a slider', () => {

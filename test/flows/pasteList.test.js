@@ -163,6 +163,16 @@ describe('confirming', () => {
     expect(storage.readValue('players')).toEqual(players);
   });
 
+  test('is undone for a player who was unticked since', async () => {
+    const { storage } = await reviewList('Ana Duarte\t9\nBen Okafor\t3');
+    await confirmList();
+    await press('Ana Duarte available', 'checkbox');
+
+    await press('Undo');
+
+    expect(storage.readValue('players')[0]).toMatchObject({ rating: 5, available: false });
+  });
+
   test('is refused with the limit when the roster is full', async () => {
     await reviewList('Zed, Zoe', createLargeRoster(1999, createRandom(1)));
 

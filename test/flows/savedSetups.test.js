@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createPlayers } from '../createPlayers.js';
 import { createFixedSetup, createGeneratedSetup } from '../createSetups.js';
-import { getControl, openTab, press, renderApp, typeText } from '../renderApp.js';
-import {
-  deleteRow,
-  editTeamPlayer,
-  listRowControls,
-  listTeamMembers,
-  renderTeams,
-} from '../userSteps.js';
+import { getControl, moveSlider, openTab, press, renderApp, typeText } from '../renderApp.js';
+import { deleteRow, editTeamPlayer, listTeamMembers, renderTeams } from '../userSteps.js';
 
 const players = createPlayers([9, 8, 7, 6, 5, 4]);
 const setup = createGeneratedSetup(players, { title: 'Thursday', randomness: 80 });
@@ -20,7 +14,7 @@ async function renderSavedSetups(setups, otherValues) {
 }
 
 function listTitles() {
-  const cards = listRowControls('button', { name: / players, / });
+  const cards = screen.queryAllByRole('button', { name: / players, / });
   return cards.map((card) => card.props.accessibilityLabel.split(', ')[0]);
 }
 
@@ -155,6 +149,23 @@ describe('looking at a saved setup', () => {
     await press(buttonName);
 
     expect(screen.getByRole('heading', { name: 'Final' })).toBeOnTheScreen();
+    expect(storage.readValue('currentSetup')).toEqual(currentSetup);
+  });
+
+  test('and changing its randomness leaves the current teams', async () => {
+    const { storage } = await openSavedSetup();
+
+    await press('Randomness 80%');
+    await moveSlider('Randomness', 40);
+
+    expect(storage.readValue('currentSetup')).toEqual(currentSetup);
+  });
+
+  test('and saving an unchanged player leaves the current teams', async () => {
+    const { storage } = await openSavedSetup(players.map((player) => ({ ...player, rating: 2 })));
+
+    await editTeamPlayer('P5', 'Edit player', 'Save');
+
     expect(storage.readValue('currentSetup')).toEqual(currentSetup);
   });
 

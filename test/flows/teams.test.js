@@ -234,6 +234,18 @@ describe('player sheet', () => {
     expect(within(lastOption).getByText('0')).not.toHaveStyle({ color: colors.success });
   });
 
+  test('warns of a lock that takes a team’s last goalkeeper', async () => {
+    await renderTeams(
+      createFixedSetup(RATINGS_BY_TEAM, { goalkeeperIds: ['p0', 'p3'], lockedIds: ['p3'] }),
+    );
+
+    await editTeamPlayer('P0');
+
+    expect(
+      within(getControl('Lock to Team 2')).getByText(/^Leaves Team 1 without/),
+    ).toBeOnTheScreen();
+  });
+
   test('warns of a move that takes a team’s last goalkeeper', async () => {
     await renderTeams(createFixedSetup(RATINGS_BY_TEAM, { goalkeeperIds: ['p0'] }));
 

@@ -22,9 +22,11 @@ export function assignLockedPlayers({ lockedTeams }) {
 export function assignGoalkeepers(teams, goalkeepers, sizeRule, chooseTeam) {
   const slotGoalkeepers = [];
   for (const goalkeeper of goalkeepers) {
-    const openTeams = listTeamsWithCapacity(teams, sizeRule).filter((team) => !hasGoalkeeper(team));
-    if (openTeams.length === 0) break;
-    chooseTeam(openTeams).push(goalkeeper);
+    const candidates = listTeamsWithCapacity(teams, sizeRule).filter(
+      (team) => !hasGoalkeeper(team),
+    );
+    if (candidates.length === 0) break;
+    chooseTeam(candidates).push(goalkeeper);
     slotGoalkeepers.push(goalkeeper);
   }
   return slotGoalkeepers;

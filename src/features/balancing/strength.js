@@ -1,8 +1,8 @@
 export const BALANCED_GAP_PERCENT = 5;
 export const CLOSE_GAP_PERCENT = 10;
 
-// Absorbs floating-point error, so that a gap of exactly 5% is not classified as above 5%.
-const PERCENT_EPSILON = 1e-9;
+/** Absorbs floating-point error, so that a gap of exactly 5% is not classified as above 5%. */
+export const GAP_EPSILON = 1e-9;
 
 export function sumRatings(players) {
   let total = 0;
@@ -28,8 +28,8 @@ export function calculateGap(totals, sizes, referenceSize) {
 }
 
 function classifyGap(gapPercent) {
-  if (gapPercent <= BALANCED_GAP_PERCENT + PERCENT_EPSILON) return 'Balanced';
-  if (gapPercent <= CLOSE_GAP_PERCENT + PERCENT_EPSILON) return 'Close';
+  if (gapPercent <= BALANCED_GAP_PERCENT + GAP_EPSILON) return 'Balanced';
+  if (gapPercent <= CLOSE_GAP_PERCENT + GAP_EPSILON) return 'Close';
   return 'Uneven';
 }
 

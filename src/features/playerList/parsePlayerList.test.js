@@ -455,3 +455,16 @@ describe('limits', () => {
     expect(() => parsePlayerList(text)).toThrow(RuleError);
   });
 });
+
+test.each(['Goleiros fixos', 'Lista de goleiros', 'In goal:'])(
+  'reads the short section under %j as goalkeepers, and the longer one after it as playing',
+  (heading) => {
+    const { entries } = parsePlayerList(`${heading}\n1. Dan\n\nLinha\n1. Ana\n2. Ben`);
+
+    expect(entries.map(({ isIncluded, isGoalkeeper }) => [isIncluded, isGoalkeeper])).toEqual([
+      [true, true],
+      [true, undefined],
+      [true, undefined],
+    ]);
+  },
+);

@@ -1,4 +1,4 @@
-import { isGoalkeeperHeading, listHeadingWords } from './headings.js';
+import { isGoalkeeperHeading, listHeadingWords, mentionsGoalkeepers } from './headings.js';
 import {
   parseNameText,
   parseUncertainText,
@@ -21,12 +21,17 @@ function isEmojiTitle({ heading }, sections) {
 function findGoalkeeperSections(sections) {
   const goalkeeperSections = new Set();
   const earlierWords = new Set();
+  const largestCount = Math.max(...sections.map(({ nameTexts }) => nameTexts.length));
   sections.forEach((section, index) => {
     if (index === 0 && isEmojiTitle(section, sections)) return;
     const words = listHeadingWords(section.heading);
-    if (isGoalkeeperHeading(section.heading)) words.forEach((word) => earlierWords.add(word));
-    else if (!words.some((word) => earlierWords.has(word))) return;
-    goalkeeperSections.add(section);
+    // A title can mention goalkeepers too, but the section below a title is the largest.
+    const isQualified =
+      mentionsGoalkeepers(section.heading) && section.nameTexts.length < largestCount;
+    const isOwnHeading = isGoalkeeperHeading(section.heading);
+    if (isOwnHeading) words.forEach((word) => earlierWords.add(word));
+    if (isOwnHeading || isQualified || words.some((word) => earlierWords.has(word)))
+      goalkeeperSections.add(section);
   });
   return goalkeeperSections;
 }

@@ -8,8 +8,12 @@ function listCandidateTeams(setup, player) {
   const smallestSize = Math.min(...setup.teams.map((team) => team.playerIds.length));
   const smallestTeams = setup.teams.filter((team) => team.playerIds.length === smallestSize);
   const teamPlayers = getTeamPlayers(setup);
-  const openTeams = smallestTeams.filter((team) => countGoalkeepers(teamPlayers[team.index]) === 0);
-  return player.isGoalkeeper && openTeams.length > 0 ? openTeams : smallestTeams;
+  const teamsWithoutGoalkeeper = smallestTeams.filter(
+    (team) => countGoalkeepers(teamPlayers[team.index]) === 0,
+  );
+  return player.isGoalkeeper && teamsWithoutGoalkeeper.length > 0
+    ? teamsWithoutGoalkeeper
+    : smallestTeams;
 }
 
 /** Adds `player`, who is not in the setup, to the weakest candidate team, and moves nobody else. */

@@ -14,7 +14,7 @@ function countTeamGoalkeepers(setup, playerId) {
 }
 
 /** Returns the player who goes the other way when playerId joins the team at teamIndex, or null. */
-function findSwapPartner(setup, playerId, teamIndex) {
+export function findLockPartner(setup, playerId, teamIndex) {
   const partner = listSwapOptions(setup, playerId).find(
     ({ team }) => team.index === teamIndex,
   )?.partner;
@@ -49,7 +49,7 @@ export function lockPlayer(setup, playerId, teamIndex) {
     return { setup: lockedSetup, swappedPlayer: null };
   }
 
-  const swappedPlayer = findSwapPartner(setup, playerId, teamIndex);
+  const swappedPlayer = findLockPartner(setup, playerId, teamIndex);
   return {
     setup: swappedPlayer
       ? swapPlayers(lockedSetup, playerId, swappedPlayer.id)

@@ -1,10 +1,8 @@
-import { calculateBalance } from '../balancing/strength.js';
+import { calculateBalance, GAP_EPSILON } from '../balancing/strength.js';
 import { countGoalkeepers } from '../players/roster.js';
 import { movePlayer, swapPlayers } from './movePlayers.js';
 import { createEditPreview, listUnlockedPlayers } from './previewEdits.js';
 import { getTeamPlayers } from './setup.js';
-
-const GAP_EPSILON = 1e-9;
 
 /** Returns the measures that a suggestion lowers, most important first. */
 function scoreOutcome({ sizes, goalkeeperCounts, gap }) {

@@ -31,7 +31,8 @@ export function MatchSetupScreen({ navigation }) {
   const teamCount = choices.teamCount ?? settings.defaultTeamCount;
   const randomness = choices.randomness ?? settings.defaultRandomness;
   const defaultFormat = createDefaultFormat(playerCount, teamCount);
-  const format = choices.format ?? defaultFormat;
+  // A chosen format holds only for the team size that it was chosen at.
+  const format = choices.formatTeamSize === defaultFormat.teamSize ? choices.format : defaultFormat;
   const selectionError = describeSelectionError(playerCount, teamCount);
   const notices = selectionError
     ? [{ message: selectionError }]
@@ -86,7 +87,9 @@ export function MatchSetupScreen({ navigation }) {
           <FormatField
             value={format}
             defaultTeamSize={defaultFormat.teamSize}
-            onChange={(value) => updateMatchChoices({ format: value })}
+            onChange={(value) =>
+              updateMatchChoices({ format: value, formatTeamSize: defaultFormat.teamSize })
+            }
           />
         </Card>
         <Card>

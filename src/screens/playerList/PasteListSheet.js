@@ -4,9 +4,9 @@ import { ActionButton } from '../../components/ActionButton.js';
 import { Caption } from '../../components/AppText.js';
 import { ArrowRightIcon } from '../../components/icons.js';
 import { ErrorNotice } from '../../components/Notice.js';
+import { useScreenSize } from '../../components/ScreenSize.js';
 import { BottomSheet } from '../../components/sheet/BottomSheet.js';
 import { TextField } from '../../components/TextField.js';
-import { useScreenSize } from '../../components/useScreenSize.js';
 import { matchPlayerList } from '../../features/playerList/matchPlayerList.js';
 import { parsePlayerList } from '../../features/playerList/parsePlayerList.js';
 import {
@@ -77,7 +77,7 @@ function CheckButton({ text, onPress }) {
 /** Three steps in one sheet: the text, its review, and the choice of a player for one row. */
 export function PasteListSheet({ sheet, initialText = '' }) {
   const { confirmPlayerList } = useActions();
-  const { showMessage, showSavedMessage, attemptAction } = useOverlays();
+  const { showMessage, attemptAction } = useOverlays();
   const roster = useAppState((state) => state.players);
   const fieldRef = useRef(null);
   const [text, setText] = useState(initialText);
@@ -120,7 +120,7 @@ export function PasteListSheet({ sheet, initialText = '' }) {
       const selectedCount = review.rows.filter((row) => row.isIncluded).length;
       const onPress = () => attemptAction(undoChange) && showMessage(null);
       sheet.close(() =>
-        showSavedMessage(`${formatCount(selectedCount, 'player')} selected`, {
+        showMessage(`${formatCount(selectedCount, 'player')} selected`, {
           label: 'Undo',
           onPress,
         }),

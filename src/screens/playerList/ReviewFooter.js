@@ -8,10 +8,10 @@ function describeOutcome(rows, roster) {
   if (includedRows.length === 0) return 'Tick who plays.';
 
   const newCount = includedRows.filter(isNewPlayer).length;
-  const openCount = rows.filter((row) => needsChoice(row) && !row.heading).length;
+  const unresolvedCount = rows.filter((row) => needsChoice(row) && !row.heading).length;
   return [
     newCount > 0 && `Adds ${formatCount(newCount, 'new player')}.`,
-    openCount > 0 && `Leaves out ${formatCount(openCount, 'unclear name')}.`,
+    unresolvedCount > 0 && `Leaves out ${formatCount(unresolvedCount, 'unclear name')}.`,
     roster.length > includedRows.length - newCount && 'Everyone else is unselected.',
   ]
     .filter(Boolean)

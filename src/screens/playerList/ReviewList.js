@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Overline } from '../../components/AppText.js';
 import { Notice } from '../../components/Notice.js';
-import { RecyclingList } from '../../components/RecyclingList.js';
 import { SHEET_PADDING } from '../../components/sheet/SheetLayout.js';
 import { Column } from '../../components/Stack.js';
 import { MAX_RATING, MIN_RATING } from '../../features/limits.js';
@@ -26,7 +25,7 @@ function getSectionTitle(row) {
   return isNewPlayer(row) ? NEW_TITLE : ROSTER_TITLE;
 }
 
-/** Returns each section's { id, title } followed by its rows, most urgent section first. */
+/** Returns each section's { id, title } followed by its rows, with the unresolved rows first. */
 function listItems(rows) {
   const rowsByTitle = new Map([CHOICE_TITLE, NEW_TITLE, ROSTER_TITLE].map((title) => [title, []]));
   for (const row of rows) {
@@ -38,8 +37,6 @@ function listItems(rows) {
     sectionRows.length > 0 ? [{ id: title, title }, ...sectionRows] : [],
   );
 }
-
-const getItemType = (item) => (item.title ? 'title' : 'row');
 
 export function ReviewList({
   review: { rows, ratingProblem },
@@ -65,10 +62,10 @@ export function ReviewList({
 
   return (
     <Column fills aria-hidden={isCovered}>
-      <RecyclingList
+      <FlatList
+        strictMode
         data={listItems(rows)}
         renderItem={renderItem}
-        getItemType={getItemType}
         ListHeaderComponent={
           ratingProblem && <Notice tone="info" message={MESSAGE_BY_RATING_PROBLEM[ratingProblem]} />
         }

@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText, Caption } from '../../components/AppText.js';
 import { RoleBadge } from '../../components/Badge.js';
 import { Checkbox, CHECKBOX_WIDTH } from '../../components/Checkbox.js';
 import { NameText } from '../../components/NameText.js';
+import { useScreenSize } from '../../components/ScreenSize.js';
 import { SHEET_PADDING } from '../../components/sheet/SheetLayout.js';
 import { Column, Row } from '../../components/Stack.js';
 import { StepButton } from '../../components/StepButton.js';
@@ -72,7 +73,7 @@ export function ReviewRow({ row, playerById, onChoose, onChange }) {
   const { name, isGoalkeeper, details, changes } = describeRow(row, playerById, showsRatings);
   const showsStepper = isNewPlayer(row) && row.isIncluded;
   const markWidth = showsStepper ? STEPPER_WIDTH : MARK_WIDTH;
-  const nameWidth = useWindowDimensions().width - 2 * SHEET_PADDING - CHECKBOX_WIDTH - markWidth;
+  const nameWidth = useScreenSize().width - 2 * SHEET_PADDING - CHECKBOX_WIDTH - markWidth;
 
   function toggleRow() {
     if (needsChoice(row)) onChoose(row);

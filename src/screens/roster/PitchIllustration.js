@@ -1,6 +1,6 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { useScreenSize } from '../../components/ScreenSize.js';
 import { Column } from '../../components/Stack.js';
-import { useScreenSize } from '../../components/useScreenSize.js';
 import { Wordmark } from '../../components/Wordmark.js';
 import { TEAM_COLORS } from '../../features/setups/teamStyle.js';
 import { applyAlpha, colors } from '../../theme/colors.js';

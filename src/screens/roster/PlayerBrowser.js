@@ -1,10 +1,11 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/ActionButton.js';
 import { EmptyState, IconEmblem } from '../../components/EmptyState.js';
 import { ListFilterIcon, SearchIcon, SearchXIcon, UserPlusIcon } from '../../components/icons.js';
 import { Column } from '../../components/Stack.js';
 import { TextField } from '../../components/TextField.js';
+import { usePaintedValue } from '../../components/usePaintedValue.js';
 import { MAX_PLAYER_NAME_LENGTH } from '../../features/limits.js';
 import { getAvailablePlayers } from '../../features/players/roster.js';
 import { searchPlayers } from '../../features/players/searchPlayers.js';
@@ -49,8 +50,8 @@ function NoSelectedMatch({ hasQuery, onShowAll }) {
 export function PlayerBrowser({ players, onAdd, onEdit }) {
   const [query, setQuery] = useState('');
   const [isFiltered, setIsFiltered] = useState(false);
-  // The field shows a keystroke at once, and the list follows in a render that can be interrupted.
-  const listedQuery = useDeferredValue(query);
+  // The field shows a keystroke at once, and the list follows.
+  const listedQuery = usePaintedValue(query);
   const foundPlayers = searchPlayers(players, listedQuery);
   const visiblePlayers = isFiltered ? getAvailablePlayers(foundPlayers) : foundPlayers;
   const searchedName = truncateText(normalizeText(listedQuery), MAX_PLAYER_NAME_LENGTH);

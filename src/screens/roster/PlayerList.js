@@ -1,4 +1,3 @@
-import { useLayoutEffect, useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { RecyclingList } from '../../components/RecyclingList.js';
 import { ContentEnd } from '../../components/ScreenFrame.js';
@@ -13,12 +12,7 @@ export function PlayerList({ players, query, isFiltered, onEdit }) {
   const { setAvailability, deletePlayer } = useActions();
   const { attemptAction } = useOverlays();
   const showsRatings = useAppState(selectShowsRatings);
-  const listRef = useRef(null);
   const lastIndex = players.length - 1;
-
-  useLayoutEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [query, isFiltered]);
 
   const toggleAvailability = (player) =>
     attemptAction(() => setAvailability([player.id], !player.available));
@@ -44,7 +38,7 @@ export function PlayerList({ players, query, isFiltered, onEdit }) {
 
   return (
     <RecyclingList
-      ref={listRef}
+      scrollResetKey={`${isFiltered} ${query}`}
       data={players}
       renderItem={renderRow}
       ListFooterComponent={ContentEnd}

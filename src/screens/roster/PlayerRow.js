@@ -1,12 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Avatar } from '../../components/Avatar.js';
 import { RoleBadge } from '../../components/Badge.js';
 import { Checkbox, CHECKBOX_WIDTH } from '../../components/Checkbox.js';
 import { NameText } from '../../components/NameText.js';
+import { useScreenSize } from '../../components/ScreenSize.js';
 import { createDeleteActionProps, SwipeableRow } from '../../components/SwipeableRow.js';
 import { TouchTarget } from '../../components/TouchTarget.js';
-import { useFontScale } from '../../components/useFontScale.js';
 import { colors } from '../../theme/colors.js';
 import { radii, spacing } from '../../theme/layout.js';
 import { formatPlayerLabel, formatRole } from '../shared/format.js';
@@ -33,10 +33,10 @@ export function PlayerRow({
   onDelete,
 }) {
   const { name, available } = player;
-  const fontScale = useFontScale();
+  const { width, fontScale } = useScreenSize();
   const isStacked = fontScale >= MIN_STACKED_FONT_SCALE;
   const markWidth = (isStacked ? 0 : BADGE_WIDTH) + (showsRatings ? RATING_WIDTH : 0);
-  const nameWidth = useWindowDimensions().width - FIXED_WIDTH - markWidth * fontScale;
+  const nameWidth = width - FIXED_WIDTH - markWidth * fontScale;
   const color = available ? colors.text : colors.textSecondary;
   const deletePlayer = () => onDelete(player.id);
 

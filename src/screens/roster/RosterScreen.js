@@ -10,7 +10,7 @@ import {
 } from '../../components/icons.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { TextButton } from '../../components/TextButton.js';
-import { MIN_TEAM_COUNT, MIN_TEAM_SIZE } from '../../features/limits.js';
+import { MIN_MATCH_SIZE } from '../../features/limits.js';
 import { getAvailablePlayers } from '../../features/players/roster.js';
 import { useActions, useAppState } from '../../store/StoreContext.js';
 import { usePlayerImport } from '../playerImport/usePlayerImport.js';
@@ -26,7 +26,6 @@ import { PlayerBrowser } from './PlayerBrowser.js';
 
 /** Make teams opens from this count. Match setup then says how many more are needed. */
 const MIN_SELECTED_COUNT = 2;
-const MIN_MATCH_SIZE = MIN_TEAM_COUNT * MIN_TEAM_SIZE;
 
 function EmptyRoster({ onAdd, onPaste }) {
   const { isImporting, startImport } = usePlayerImport();

@@ -1,14 +1,14 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Caption } from '../../components/AppText.js';
 import { BalanceBadge } from '../../components/Badge.js';
 import { cardSurface } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';
 import { TrashIcon } from '../../components/icons.js';
 import { NameText } from '../../components/NameText.js';
+import { useScreenSize } from '../../components/ScreenSize.js';
 import { Column, Row } from '../../components/Stack.js';
 import { createDeleteActionProps, SwipeableRow } from '../../components/SwipeableRow.js';
 import { TouchTarget } from '../../components/TouchTarget.js';
-import { useScreenSize } from '../../components/useScreenSize.js';
 import { summarizeTeams } from '../../features/setups/lineup.js';
 import { getSaveTime } from '../../features/setups/savedSetups.js';
 import { radii, sizes, spacing } from '../../theme/layout.js';
@@ -37,7 +37,7 @@ function TeamBands({ summaries, width }) {
 
 /** showsTime adds the time of day to the date. */
 export function SavedSetupCard({ setup, showsTime, onOpen, onDelete }) {
-  const width = useWindowDimensions().width - CONTENT_INSET;
+  const width = useScreenSize().width - CONTENT_INSET;
   const { balance, summaries } = summarizeTeams(setup);
   const title = formatSetupTitle(setup, { showsTime });
   const details = joinDetails(
@@ -53,7 +53,7 @@ export function SavedSetupCard({ setup, showsTime, onOpen, onDelete }) {
         <TouchTarget
           aria-label={`${title}, ${details}, ${formatVerdict(balance)}`}
           accessibilityHint="Opens the teams"
-          onPress={() => onOpen(setup.id)}
+          onPress={() => onOpen(setup)}
           style={styles.content}
           {...createDeleteActionProps(deleteSetup)}
         >

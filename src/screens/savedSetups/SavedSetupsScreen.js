@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton.js';
 import { AppText } from '../../components/AppText.js';
 import { EmptyState, IconEmblem } from '../../components/EmptyState.js';
 import { BookmarkIcon, UsersIcon } from '../../components/icons.js';
-import { RecyclingList } from '../../components/RecyclingList.js';
 import { ContentEnd } from '../../components/ScreenFrame.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { getSaveTime, sortByLastSave } from '../../features/setups/savedSetups.js';
@@ -56,8 +55,8 @@ export function SavedSetupsScreen({ navigation }) {
 
   const ambiguousKeys = findAmbiguousKeys(setups);
 
-  function openSetup(setupId) {
-    viewSetup(setupId);
+  function openSetup(setup) {
+    viewSetup(setup);
     navigation.navigate('Teams');
   }
   const deleteSetup = (setupId) => attemptAction(() => deleteSavedSetup(setupId));
@@ -87,7 +86,10 @@ export function SavedSetupsScreen({ navigation }) {
         <NoSavedSetups onOpenRoster={() => navigation.navigate('Roster')} />
       )}
       {hasSetups && (
-        <RecyclingList
+        <FlatList
+          strictMode
+          initialNumToRender={4}
+          windowSize={5}
           data={sortByLastSave(setups)}
           renderItem={renderCard}
           ItemSeparatorComponent={CardGap}

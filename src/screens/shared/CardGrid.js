@@ -9,7 +9,7 @@ export function splitIntoRows(items, columnCount) {
   );
 }
 
-/** Two or four teams stand two abreast. Three would leave a hole, so they stack. */
+/** Returns two columns for two or four teams. Three would leave an empty cell, so they get one. */
 export function calculateGrid(teamCount, width, isStacked) {
   const columnCount = isStacked || teamCount === 3 ? 1 : 2;
   return { columnCount, cardWidth: (width - (columnCount - 1) * spacing.sm) / columnCount };

@@ -39,8 +39,8 @@ export function OverlayProvider({ children }) {
   const setSheet = (request) => setSheetState(({ id }) => ({ id: id + 1, request }));
   const showMessage = (text, action) => setMessage(text ? { text, action } : null);
 
-  async function showSavedMessage(text, action) {
-    if (await flushWrites()) showMessage(text, action);
+  async function showSavedMessage(text) {
+    if (await flushWrites()) showMessage(text);
   }
 
   function openSheet(Sheet, props) {

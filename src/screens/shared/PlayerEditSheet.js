@@ -30,11 +30,15 @@ export function PlayerEditSheet({ sheet, player, initialName = '', isFromTeams }
   const [addedName, setAddedName] = useState(null);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
+  const hasUnsavedInput = player
+    ? FIELD_NAMES.some((name) => fields[name] !== player[name])
+    : hasName;
+  const editsViewedSetup = isFromTeams && hasUnsavedInput;
   const focusName = () => nameInputRef.current?.focus();
 
   function saveFields(onSaved) {
     if (!form.validateName()) focusName();
-    else sheet.attemptAction(() => onSaved(savePlayer(fields, player?.id, { isFromTeams })));
+    else sheet.attemptAction(() => onSaved(savePlayer(fields, player?.id, { editsViewedSetup })));
   }
 
   // The row can be out of sight in a long list or under a search, so a message confirms the save.
@@ -72,7 +76,7 @@ export function PlayerEditSheet({ sheet, player, initialName = '', isFromTeams }
     <BottomSheet
       sheet={sheet}
       title={player ? 'Edit player' : 'Add player'}
-      hasUnsavedInput={player ? FIELD_NAMES.some((name) => fields[name] !== player[name]) : hasName}
+      hasUnsavedInput={hasUnsavedInput}
       confirmation={isConfirmingDelete ? deleteConfirmation : undefined}
       initialFocusRef={player ? undefined : nameInputRef}
       footer={

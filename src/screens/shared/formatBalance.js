@@ -1,8 +1,11 @@
-import { BALANCED_GAP_PERCENT, CLOSE_GAP_PERCENT } from '../../features/balancing/strength.js';
+import {
+  BALANCED_GAP_PERCENT,
+  CLOSE_GAP_PERCENT,
+  GAP_EPSILON,
+} from '../../features/balancing/strength.js';
 import { formatDecimal } from './format.js';
 
 const DISPLAY_STEP = 0.1;
-const GAP_EPSILON = 1e-9;
 const MIN_PERCENT_BY_LABEL = {
   Balanced: 0,
   Close: BALANCED_GAP_PERCENT,

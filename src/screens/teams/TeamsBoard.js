@@ -1,7 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenSize } from '../../components/ScreenSize.js';
 import { Column } from '../../components/Stack.js';
-import { useScreenSize } from '../../components/useScreenSize.js';
 import { createLineups } from '../../features/setups/lineup.js';
 import { suggestEdit } from '../../features/setups/suggestEdit.js';
 import { selectShowsRatings } from '../../store/selectors.js';
@@ -15,9 +14,8 @@ import { TeamGrid } from './board/TeamGrid.js';
 const FIXED_HEIGHT = 335;
 
 export function TeamsBoard({ setup, view, onSuggestionPress, ...gridProps }) {
-  const { width, height } = useWindowDimensions();
+  const { width, height, isNarrow } = useScreenSize();
   const insets = useSafeAreaInsets();
-  const { isNarrow } = useScreenSize();
   const showsRatings = useAppState(selectShowsRatings);
   // On the pitch, an order by rating would read as defense and attack.
   const { balance, lineups } = createLineups(setup, { isRanked: showsRatings && view === 'list' });

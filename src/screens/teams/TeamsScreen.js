@@ -23,7 +23,10 @@ import { TeamsHeader } from './TeamsHeader.js';
 import { describeMove, describeRepeat, describeShuffleResult } from './teamsMessages.js';
 import { useEditReport } from './useEditReport.js';
 
-function ShownTeams({ setup, isRepeatedDraw, onBack }) {
+/** The route's isRepeat says that Generate found no new teams. */
+export function TeamsScreen({ navigation, route }) {
+  const isRepeatedDraw = route.params?.isRepeat;
+  const setup = useAppState(selectShownSetup);
   const { playHaptic } = useServices();
   const { editSetup, shuffleTeams, undoSetupChange } = useActions();
   const { openSheet, attemptAction } = useOverlays();
@@ -87,7 +90,7 @@ function ShownTeams({ setup, isRepeatedDraw, onBack }) {
           <TeamsHeader
             setup={setup}
             view={view}
-            onBack={onBack}
+            onBack={navigation.goBack}
             onSave={() => openSheet(SaveSetupSheet, { setup })}
           />
         }
@@ -115,16 +118,6 @@ function ShownTeams({ setup, isRepeatedDraw, onBack }) {
         </ScreenScrollView>
       </AppScreen>
     </Column>
-  );
-}
-
-/** The route's isRepeat says that Generate found no new teams. */
-export function TeamsScreen({ navigation, route }) {
-  const setup = useAppState(selectShownSetup);
-  // A viewed setup can be deleted from the list while this screen slides out.
-  if (!setup) return null;
-  return (
-    <ShownTeams setup={setup} isRepeatedDraw={route.params?.isRepeat} onBack={navigation.goBack} />
   );
 }
 

@@ -1,5 +1,6 @@
 import { mergePlayers } from '../../features/playerFile/mergePlayers.js';
 import { applyPlayerList } from '../../features/playerList/applyPlayerList.js';
+import { revertPlayerList } from '../../features/playerList/revertPlayerList.js';
 import { updateSnapshots } from '../../features/setups/updateSnapshots.js';
 
 /** Returns the players of `players` that otherPlayers does not hold as the same object. */
@@ -20,24 +21,13 @@ export function createImportActions({ getState, applyChanges, createId }, comple
       currentSetup: currentSetup && updateSnapshots(currentSetup, updatedPlayers),
       undoSteps: [],
     });
-    completeDeletion();
-  }
-
-  /** Takes back one change of the roster, except in players who were edited or deleted since. */
-  function revertRoster(previousPlayers, changedPlayers) {
-    const previousById = new Map(previousPlayers.map((player) => [player.id, player]));
-    const revertiblePlayers = new Set(changedPlayers);
-    applyRoster(
-      getState().players.flatMap((player) =>
-        revertiblePlayers.has(player) ? (previousById.get(player.id) ?? []) : player,
-      ),
-    );
   }
 
   return {
     importPlayers(importedPlayers, { replaceRoster }) {
       if (replaceRoster) applyRoster(mergePlayers([], importedPlayers, createOptions()), []);
       else applyRoster(mergePlayers(getState().players, importedPlayers, createOptions()));
+      completeDeletion();
     },
 
     /** Applies the reviewed rows of a pasted list. Returns the action that undoes it. */
@@ -45,7 +35,8 @@ export function createImportActions({ getState, applyChanges, createId }, comple
       const previousPlayers = getState().players;
       const players = applyPlayerList(previousPlayers, rows, createOptions());
       applyRoster(players);
-      return () => revertRoster(previousPlayers, players);
+      completeDeletion();
+      return () => applyRoster(revertPlayerList(getState().players, previousPlayers, players));
     },
   };
 }

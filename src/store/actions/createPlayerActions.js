@@ -5,7 +5,7 @@ import { parseValue } from '../../features/RuleError.js';
 import { addLatePlayer } from '../../features/setups/changeAttendance.js';
 import { findTeamOfPlayer } from '../../features/setups/setup.js';
 import { updateSnapshots } from '../../features/setups/updateSnapshots.js';
-import { selectShownSetup, selectViewedSetup } from '../selectors.js';
+import { selectShownSetup } from '../selectors.js';
 import { buildEditChanges, buildPermanentChanges } from '../setupChanges.js';
 
 export function createPlayerActions({ getState, applyChanges, createId }) {
@@ -31,15 +31,15 @@ export function createPlayerActions({ getState, applyChanges, createId }) {
 
   return {
     /**
-     * Adds a player, or updates the one with playerId, in the current teams too. With isFromTeams,
+     * Adds a player, or updates the one with playerId, in the current teams too. With editsViewedSetup,
      * the update also counts as an edit of a viewed setup. Returns the player.
      */
-    savePlayer(fields, playerId, { isFromTeams = false } = {}) {
+    savePlayer(fields, playerId, { editsViewedSetup = false } = {}) {
       const { player, players } = buildPlayer(fields, playerId);
       const updateSetup = (setup) => updateSnapshots(setup, [player]);
       const changes = { players, ...buildPermanentChanges(getState(), updateSetup) };
 
-      const viewedSetup = isFromTeams && selectViewedSetup(getState());
+      const viewedSetup = editsViewedSetup && getState().viewedSetup;
       if (viewedSetup && updateSetup(viewedSetup) !== viewedSetup) {
         const state = { ...getState(), ...changes };
         Object.assign(changes, buildEditChanges(state, updateSetup(viewedSetup)));

@@ -7,7 +7,7 @@ import { getSplit, setupTitleSchema, updateSplit } from '../../features/setups/s
 import { rememberTeamStyle, styleTeam } from '../../features/setups/teamStyle.js';
 import { updateSnapshots } from '../../features/setups/updateSnapshots.js';
 import { validateLoaded } from '../persistence/createChangeApplier.js';
-import { selectCanUndo, selectShownSetup, selectViewedSetup } from '../selectors.js';
+import { selectCanUndo, selectShownSetup } from '../selectors.js';
 import {
   buildDrawChanges,
   buildEditChanges,
@@ -42,7 +42,7 @@ export function createSetupActions({
   /** Keeps the team order when the teammates stay, and adds no Undo step to the current teams. */
   function applyUnchangedShuffle(setup, isMinimumGap) {
     const provedSetup = updateSplit(setup, { isMinimumGap });
-    if (!selectViewedSetup(getState())) applyChanges({ currentSetup: provedSetup });
+    if (!getState().viewedSetup) applyChanges({ currentSetup: provedSetup });
     else if (setup !== getShownSetup()) editSetup(provedSetup);
   }
 
@@ -50,11 +50,11 @@ export function createSetupActions({
     editSetup,
 
     /** Shows a saved setup on Teams, or with null the current teams. Nothing stored changes. */
-    viewSetup: (viewedSetupId) => setState({ viewedSetupId }),
+    viewSetup: (viewedSetup) => setState({ viewedSetup }),
 
     /** Returns { isRepeat }: whether every allowed split was a recent one. */
     generateSetup({ teamCount, format, randomness }) {
-      const state = { ...getState(), viewedSetupId: null };
+      const state = { ...getState(), viewedSetup: null };
       validateLoaded(state);
       const recentSplits = listRecentSplits(state);
       const setup = createSetup({
@@ -105,8 +105,8 @@ export function createSetupActions({
     },
 
     setSetupRandomness(randomness) {
-      const viewedSetup = selectViewedSetup(getState());
-      if (viewedSetup) editSetup({ ...viewedSetup, randomness });
+      const { viewedSetup } = getState();
+      if (viewedSetup) setState({ viewedSetup: { ...viewedSetup, randomness } });
       else applyChanges(buildFieldChanges({ randomness }));
     },
 
@@ -123,9 +123,7 @@ export function createSetupActions({
       };
       const setup = { ...getShownSetup(), ...fields, savedAt };
       applyChanges({
-        ...(selectViewedSetup(getState())
-          ? { viewedSetupId: setup.id }
-          : buildFieldChanges(fields)),
+        ...(getState().viewedSetup ? { viewedSetup: setup } : buildFieldChanges(fields)),
         setups: [setup, ...getState().setups.filter(({ id }) => id !== setup.id)],
       });
     },

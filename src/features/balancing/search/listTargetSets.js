@@ -39,13 +39,13 @@ export function listTargetSets({ problem, teamLayouts, sumTable }, minScaledGap,
       if (scaledGap >= minScaledGap) targetSets.push({ scaledGap, targets: [...targets] });
       return;
     }
-    const { teamIndex, size, openCount, lockedTotal, isSymmetric } = layout[depth];
+    const { teamIndex, size, unlockedCount, lockedTotal, isSymmetric } = layout[depth];
     const { minTotal, maxTotal } = calculateTotalRange(state, size, maxScaledGap, referenceSize);
 
     for (let total = minTotal; total <= maxTotal; total += 1) {
       if (isSymmetric && total > state.previousTotal) break;
-      if (!isSumReachable(sumTable[0], openCount, total - lockedTotal)) continue;
-      targets[teamIndex] = { count: openCount, sum: total - lockedTotal };
+      if (!isSumReachable(sumTable[0], unlockedCount, total - lockedTotal)) continue;
+      targets[teamIndex] = { count: unlockedCount, sum: total - lockedTotal };
       const strength = calculateAdjustedStrength(total, size, referenceSize);
       chooseTotals(layout, depth + 1, {
         remainingTotal: state.remainingTotal - total,

@@ -31,7 +31,7 @@ export function listTeamLayouts({ teamCount, sizeRule, lockedTeams }) {
       teams.map(({ teamIndex, lockedPlayers }, depth) => ({
         teamIndex,
         size: sizes[depth],
-        openCount: sizes[depth] - lockedPlayers.length,
+        unlockedCount: sizes[depth] - lockedPlayers.length,
         lockedTotal: sumHalfPoints(lockedPlayers),
         isSymmetric: followsUnlockedTeam(depth) && sizes[depth] === sizes[depth - 1],
       })),

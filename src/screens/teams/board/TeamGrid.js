@@ -8,7 +8,6 @@ import { TeamList } from './TeamList.js';
 import { calculateShirtSize, TeamPitch } from './TeamPitch.js';
 
 const CARD_BORDER_WIDTH = 1;
-const NO_IDS = [];
 
 function CardBand({ lineup, layout, onPress }) {
   const band = <TeamBand team={lineup} layout={layout} style={styles.band} />;
@@ -35,7 +34,7 @@ export function TeamGrid({
   isStacked,
   pitchHeight,
   showsRatings,
-  highlightedIds = NO_IDS,
+  highlightedIds,
   onTeamPress,
   onPlayerPress,
 }) {

@@ -3,7 +3,7 @@ import { AppText } from '../../../components/AppText.js';
 import { RoleBadge } from '../../../components/Badge.js';
 import { HandIcon, LockIcon } from '../../../components/icons.js';
 import { NameText } from '../../../components/NameText.js';
-import { useFontScale } from '../../../components/useFontScale.js';
+import { useFontScale } from '../../../components/ScreenSize.js';
 import { colors } from '../../../theme/colors.js';
 import { sizes, spacing } from '../../../theme/layout.js';
 import { textStyles } from '../../../theme/typography.js';
@@ -71,7 +71,7 @@ export function TeamList({ lineup, width, showsRatings, highlightedIds, onPlayer
           lineup={lineup}
           width={width / columnCount}
           showsRatings={showsRatings}
-          isHighlighted={highlightedIds.includes(player.id)}
+          isHighlighted={highlightedIds?.includes(player.id)}
           onPress={onPlayerPress}
         />
       ))}

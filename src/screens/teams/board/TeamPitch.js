@@ -98,7 +98,7 @@ export function TeamPitch({
           player={player}
           lineup={lineup}
           width={(width - spacing.sm) / Math.max(players.length, 2) - spacing.xs}
-          isHighlighted={highlightedIds.includes(player.id)}
+          isHighlighted={highlightedIds?.includes(player.id)}
           onPress={onPlayerPress}
           {...playerProps}
         />

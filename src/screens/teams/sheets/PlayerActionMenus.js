@@ -10,6 +10,7 @@ import { LabelledFigure } from '../../../components/LabelledFigure.js';
 import { Chevron, MenuRow } from '../../../components/MenuRow.js';
 import { Notice } from '../../../components/Notice.js';
 import { Shirt } from '../../../components/Shirt.js';
+import { findLockPartner } from '../../../features/setups/lockPlayers.js';
 import { listSwapOptions } from '../../../features/setups/movePlayers.js';
 import { createEditPreview } from '../../../features/setups/previewEdits.js';
 import { colors } from '../../../theme/colors.js';
@@ -27,6 +28,9 @@ const listOtherTeams = (setup, team) => setup.teams.filter((otherTeam) => otherT
 /** onEdit is undefined for a player who has left the roster. */
 export function MainMenu({ setup, player, team, onLock, onUnlock, onRemove, onEdit, onOpenMenu }) {
   const isLocked = team.lockedIds.includes(player.id);
+  const previewEdit = createEditPreview(setup);
+  const previewLock = (otherTeam) =>
+    previewEdit(player, otherTeam, findLockPartner(setup, player.id, otherTeam.index));
   return (
     <>
       <MenuRow
@@ -42,6 +46,7 @@ export function MainMenu({ setup, player, team, onLock, onUnlock, onRemove, onEd
           icon={LockIcon}
           title={`Lock to ${otherTeam.name}`}
           description="Moves over and stays there"
+          warning={describeGoalkeeperLoss(previewLock(otherTeam).teamLosingGoalkeeper)}
           onPress={() => onLock(otherTeam)}
         />
       ))}

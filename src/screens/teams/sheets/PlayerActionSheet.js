@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Caption, Overline } from '../../../components/AppText.js';
 import { Avatar } from '../../../components/Avatar.js';
 import { NameText } from '../../../components/NameText.js';
+import { useScreenSize } from '../../../components/ScreenSize.js';
 import { BottomSheet } from '../../../components/sheet/BottomSheet.js';
 import { Column, Row } from '../../../components/Stack.js';
 import { lockPlayer, unlockPlayer } from '../../../features/setups/lockPlayers.js';
@@ -32,7 +33,7 @@ const MENUS = {
 };
 
 function PlayerHeading({ player, team, showsRatings }) {
-  const { width } = useWindowDimensions();
+  const { width } = useScreenSize();
   return (
     <Row gap="md">
       <Avatar name={player.name} />

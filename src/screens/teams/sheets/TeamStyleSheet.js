@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { ActionButton } from '../../../components/ActionButton.js';
 import { Overline } from '../../../components/AppText.js';
 import { HashIcon } from '../../../components/icons.js';
+import { useScreenSize } from '../../../components/ScreenSize.js';
 import { BottomSheet } from '../../../components/sheet/BottomSheet.js';
 import { SHEET_PADDING } from '../../../components/sheet/SheetLayout.js';
 import { Column } from '../../../components/Stack.js';
@@ -26,7 +27,7 @@ import { SwatchPicker } from './SwatchPicker.js';
 const removeHash = (color) => color.slice(1);
 
 function BandPreview({ summaries, team }) {
-  const width = useWindowDimensions().width - 2 * SHEET_PADDING;
+  const width = useScreenSize().width - 2 * SHEET_PADDING;
   const teams = summaries.map((other) => (other.index === team.index ? team : other));
   const layout = useBandLayout(teams, { width, showsGoalkeeperCount: true });
   return <TeamBand team={team} layout={layout} style={styles.preview} />;
