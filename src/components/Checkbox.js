@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../theme/colors.js';
 import { spacing } from '../theme/layout.js';
-import { CheckIcon } from './icons.js';
 import { TouchTarget } from './TouchTarget.js';
 
 /** Wide enough that a near miss does not press the rest of the row. */
@@ -18,7 +17,7 @@ export function Checkbox({ label, isChecked, isRepeatable, onPress }) {
       style={styles.area}
     >
       <View style={[styles.box, isChecked && styles.checkedBox]}>
-        {isChecked && <CheckIcon color={colors.onAccent} size={18} strokeWidth={3} />}
+        {isChecked && <View style={styles.tick} />}
       </View>
     </TouchTarget>
   );
@@ -39,6 +38,17 @@ const styles = StyleSheet.create({
     borderColor: colors.control,
     borderWidth: 1.5,
     borderRadius: spacing.sm,
+  },
+  // Two borders of a rotated view, because Select all would mount an SVG in every row.
+  tick: {
+    width: 13,
+    height: 8,
+    marginTop: -3,
+    borderColor: colors.onAccent,
+    borderLeftWidth: 2.5,
+    borderBottomWidth: 2.5,
+    borderRadius: 1,
+    transform: [{ rotate: '-45deg' }],
   },
   checkedBox: { backgroundColor: colors.accent, borderColor: colors.accent },
 });

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../theme/layout.js';
 import { useScreenSize } from './ScreenSize.js';
 
-const MAX_HEIGHT_SHARE = 0.27;
+const MAX_HEIGHT_SHARE = 0.31;
 
 /** Holds notices in a fixed part of a screen. They scroll rather than hide the screen's content. */
 export function NoticeArea({ children }) {

@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 import { applyAlpha, colors } from '../theme/colors.js';
 import { durations, radii, spacing } from '../theme/layout.js';
 import { AppText } from './AppText.js';
+import { useScreenSize } from './ScreenSize.js';
 import { TAP_GUARD_MS } from './tapGuard.js';
 import { TextButton } from './TextButton.js';
 import { useAnnouncement } from './useAnnouncement.js';
@@ -12,12 +13,16 @@ import { useMotionDuration } from './useMotionDuration.js';
 // The resting style is the visible one, because an animation can be dropped in the background.
 const FADE_IN = { from: { opacity: 0, transform: [{ translateY: spacing.sm }] } };
 
+/** With less than this beside the action, the action goes below the text. */
+const MIN_TEXT_WIDTH = 110;
+
 function Bar({ text, action }) {
   useAnnouncement(text);
+  const { fontScale } = useScreenSize();
   const animationDuration = useMotionDuration(durations.medium);
   return (
     <Animated.View style={[styles.bar, { animationName: FADE_IN, animationDuration }]}>
-      <AppText style={styles.text}>{text}</AppText>
+      <AppText style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>{text}</AppText>
       {action && <TextButton {...action} />}
     </Animated.View>
   );
@@ -58,7 +63,9 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
     backgroundColor: colors.raised,
@@ -69,5 +76,5 @@ const styles = StyleSheet.create({
   },
   passThrough: { pointerEvents: 'none' },
   expired: { opacity: 0, pointerEvents: 'none' },
-  text: { flex: 1, paddingVertical: 14 },
+  text: { flexGrow: 1, paddingVertical: 14 },
 });

@@ -14,9 +14,9 @@ export const fonts = {
   wordmark: 'Cinzel_700Bold',
 };
 
-/** Reading text follows the system text size up to 200%. Display text is large already. */
+/** Reading text follows the system text size up to 200%. Display text and fixed headers stop earlier. */
 export const MAX_FONT_SCALE = 2;
-const MAX_DISPLAY_FONT_SCALE = 1.3;
+export const MAX_DISPLAY_FONT_SCALE = 1.3;
 
 function defineVariant(fontFamily, fontSize, lineHeight, style) {
   return { fontFamily, fontSize, lineHeight, ...style };

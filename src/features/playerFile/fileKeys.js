@@ -6,7 +6,8 @@ const MAX_LISTED_KEY_LENGTH = 40;
 const ENTRY_KEYS = new Set(['id', 'name', 'rating', 'isgoalkeeper']);
 
 function normalizeKey(key) {
-  return key.trim().toLowerCase().replace(/_/g, '');
+  const lowerCaseKey = key.toLowerCase();
+  return ENTRY_KEYS.has(lowerCaseKey) ? lowerCaseKey : lowerCaseKey.trim().replace(/_/g, '');
 }
 
 /**
@@ -17,8 +18,8 @@ export function indexByNormalizedKey(object) {
   const valueByKey = new Map();
   for (const key of Object.keys(object)) {
     const normalizedKey = normalizeKey(key);
-    if (key.includes('_') && valueByKey.has(normalizedKey)) continue;
-    valueByKey.set(normalizedKey, object[key]);
+    if (!valueByKey.has(normalizedKey) || !key.includes('_'))
+      valueByKey.set(normalizedKey, object[key]);
   }
   return valueByKey;
 }

@@ -9,8 +9,10 @@ import { applyFields, upsertPlayers } from '../players/upsertPlayers.js';
 function matchImportedPlayers(roster, importedPlayers) {
   const playerById = new Map(roster.map((player) => [player.id, player]));
   const importedIds = new Set(importedPlayers.map((player) => player.id));
-  const rosterByKey = groupBySearchKey(roster);
-  const importedByKey = groupBySearchKey(importedPlayers);
+  // An export has an id in every entry, and needs no names indexed.
+  const needsNames = importedIds.has(undefined);
+  const rosterByKey = groupBySearchKey(needsNames ? roster : []);
+  const importedByKey = groupBySearchKey(needsNames ? importedPlayers : []);
 
   function findByName(imported) {
     const key = getSearchKey(imported);

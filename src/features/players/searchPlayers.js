@@ -12,7 +12,8 @@ const HYPHEN_PATTERN = /[-\u2010-\u2015]/g;
 const WORD_PATTERN = /[^\s.,()"“”\u2010-\u2015-]+/g;
 const NON_ASCII_PATTERN = /[^ -~]/;
 
-const searchTermsByPlayer = new WeakMap();
+// By name, because selecting a player replaces the object, and an import repeats the roster's names.
+const searchTermsByName = new Map();
 
 function removeAccents(lowerCaseText) {
   return lowerCaseText
@@ -39,10 +40,10 @@ function createSearchTerms(name) {
  * `words` in code unit order, and the `key` that joins them.
  */
 export function getSearchTerms(player) {
-  let searchTerms = searchTermsByPlayer.get(player);
+  let searchTerms = searchTermsByName.get(player.name);
   if (searchTerms === undefined) {
     searchTerms = createSearchTerms(player.name);
-    searchTermsByPlayer.set(player, searchTerms);
+    searchTermsByName.set(player.name, searchTerms);
   }
   return searchTerms;
 }

@@ -10,8 +10,11 @@ import { calculateSetupBalance } from '../../features/setups/setup.js';
 import { selectSaveTime } from '../../store/selectors.js';
 import { useAppState } from '../../store/StoreContext.js';
 import { radii, spacing } from '../../theme/layout.js';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/typography.js';
 import { formatSaveStatus, formatTeamNames, joinDetails } from '../shared/format.js';
 import { formatHeadline, formatSizes, formatVerdict } from '../shared/formatBalance.js';
+
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_DISPLAY_FONT_SCALE };
 
 function SetupCard({ setup, onPress }) {
   const saveTime = useAppState((state) => selectSaveTime(state, setup));
@@ -31,10 +34,10 @@ function SetupCard({ setup, onPress }) {
         ))}
       </Row>
       <Column fills>
-        <AppText variant="labelSmall" numberOfLines={1}>
+        <AppText variant="labelSmall" {...LINE_PROPS}>
           {setup.title || teamNames}
         </AppText>
-        <Caption numberOfLines={1}>
+        <Caption {...LINE_PROPS}>
           {joinDetails(status, setup.title && teamNames, formatSizes(balance))}
         </Caption>
       </Column>

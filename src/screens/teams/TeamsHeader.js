@@ -9,6 +9,7 @@ import { fitsPitch, MAX_PITCH_TEAM_SIZE } from '../../features/setups/lineup.js'
 import { calculateSetupBalance } from '../../features/setups/setup.js';
 import { selectSaveTime } from '../../store/selectors.js';
 import { useActions, useAppState } from '../../store/StoreContext.js';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/typography.js';
 import { formatSaveStatus, joinDetails } from '../shared/format.js';
 import { formatSizes } from '../shared/formatBalance.js';
 import { useOverlays } from '../shared/OverlayContext.js';
@@ -40,13 +41,19 @@ function ViewToggle({ setup, view }) {
 
 export function TeamsHeader({ setup, view, onBack, onSave }) {
   const saveTime = useAppState((state) => selectSaveTime(state, setup));
-  const SaveButton = useScreenSize().isNarrow ? IconButton : TextButton;
+  const { isNarrow } = useScreenSize();
+  const SaveButton = isNarrow ? IconButton : TextButton;
   const details = joinDetails(
     formatSizes(calculateSetupBalance(setup)),
     formatSaveStatus(saveTime),
   );
   const title = setup.title && (
-    <AppText variant="teamName" role="heading" numberOfLines={1}>
+    <AppText
+      variant="teamName"
+      role="heading"
+      numberOfLines={isNarrow ? 2 : 1}
+      maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+    >
       {setup.title}
     </AppText>
   );
@@ -54,7 +61,7 @@ export function TeamsHeader({ setup, view, onBack, onSave }) {
   return (
     <ScreenHeader
       title={title || 'Teams'}
-      subtitle={<Caption numberOfLines={2}>{details}</Caption>}
+      subtitle={<Caption maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>{details}</Caption>}
       onBack={onBack}
     >
       <Row gap="none">

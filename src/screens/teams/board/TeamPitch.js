@@ -35,7 +35,7 @@ export function calculateShirtSize(lineups, width, height) {
 /** A star sets the rating apart from a squad number. */
 function RatingMark({ rating, shirtSize }) {
   return (
-    <View style={[styles.mark, styles.ratingMark, { left: shirtSize * 0.74 }]}>
+    <View style={[styles.mark, styles.ratingMark, { left: shirtSize * 0.66 }]}>
       <StarIcon color={colors.textSecondary} fill={colors.textSecondary} size={9} />
       <AppText variant="tag" allowFontScaling={false} numberOfLines={1}>
         {rating}
@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
   highlightedTag: { backgroundColor: colors.accent },
   mark: { position: 'absolute', backgroundColor: colors.pitchLabel, borderRadius: radii.pill },
   ratingMark: {
-    bottom: spacing.xs,
+    bottom: 2,
     width: 36,
     flexDirection: 'row',
     alignItems: 'center',

@@ -24,7 +24,7 @@ function listAbsentPlayers(roster, setup) {
 function describeName({ namesakeCount, isPlaying }) {
   if (namesakeCount > 1) return 'Several players have this name. Tap the one you mean.';
   if (namesakeCount === 0 && isPlaying) return 'A player with this name is already in the match.';
-  return 'They join the smaller or weaker side, and nobody else moves.';
+  return 'They join the smaller or weaker side.';
 }
 
 /** One field both searches the roster and names a new player. */
