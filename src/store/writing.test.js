@@ -128,6 +128,14 @@ describe('a pending deletion', () => {
     expect(ids).toEqual(['p0', 'p1', 'p2', 'p3']);
   });
 
+  test('is completed by a pasted list', async () => {
+    const ids = await deleteFirstPlayer((actions) =>
+      actions.confirmPlayerList([{ playerId: 'p1', isIncluded: true }]),
+    );
+
+    expect(ids).toEqual(['p1', 'p2', 'p3']);
+  });
+
   test('is completed by an import', async () => {
     const ids = await deleteFirstPlayer((actions) =>
       actions.importPlayers([players[1]], { replaceRoster: false }),

@@ -9,14 +9,14 @@ import { calculateCapacity } from './teamSizes.js';
  */
 export function sampleSplit(problem, { slotGoalkeepers, fieldPlayers }, options) {
   const { separatedPlayers, targetScaledGap, getRandomNumber } = options;
-  const randomize = (items) => shuffleItems(items, getRandomNumber);
-  const players = randomize(fieldPlayers.filter((player) => !separatedPlayers.includes(player)));
+  const shuffleList = (items) => shuffleItems(items, getRandomNumber);
+  const players = shuffleList(fieldPlayers.filter((player) => !separatedPlayers.includes(player)));
   const roles = [slotGoalkeepers, separatedPlayers, [...players]];
 
   const teams = assignLockedPlayers(problem);
-  assignGoalkeepers(teams, slotGoalkeepers, problem.sizeRule, (choices) => randomize(choices)[0]);
-  randomize(separatedPlayers).forEach((player, teamIndex) => teams[teamIndex].push(player));
-  for (const team of randomize(teams)) {
+  assignGoalkeepers(teams, slotGoalkeepers, problem.sizeRule, (choices) => shuffleList(choices)[0]);
+  shuffleList(separatedPlayers).forEach((player, teamIndex) => teams[teamIndex].push(player));
+  for (const team of shuffleList(teams)) {
     team.push(...players.splice(0, calculateCapacity(teams, problem.sizeRule) - team.length));
   }
   return improveBySwapping(problem, teams, roles, reducesVariance, targetScaledGap);
