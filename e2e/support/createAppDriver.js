@@ -16,7 +16,11 @@ export function createAppDriver(page, devTools) {
 
   async function waitForControl(role, name) {
     await findControl(role, name).waitFor();
-    await page.waitForTimeout(TAP_DELAY_MS);
+    // A timer in the page cannot overtake the guard's own, however busy the page is.
+    await page.evaluate(
+      (delay) => new Promise((resolve) => setTimeout(resolve, delay)),
+      TAP_DELAY_MS,
+    );
     return findControl(role, name);
   }
 
