@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SlidersHorizontalIcon, UserPlusIcon } from '../../components/icons.js';
 import { ScreenScrollView } from '../../components/ScreenFrame.js';
 import { Column, Row } from '../../components/Stack.js';
 import { TextButton } from '../../components/TextButton.js';
 import { fitsPitch } from '../../features/setups/lineup.js';
 import { listMovedPlayerIds } from '../../features/setups/setup.js';
-import { useServices } from '../../services/ServicesContext.js';
 import { selectShownSetup } from '../../store/selectors.js';
 import { useActions, useAppState } from '../../store/StoreContext.js';
 import { AppScreen } from '../shared/AppScreen.js';
@@ -14,23 +13,23 @@ import { useOverlays } from '../shared/OverlayContext.js';
 import { useImageShare } from './image/useImageShare.js';
 import { LatePlayerSheet } from './sheets/LatePlayerSheet.js';
 import { PlayerActionSheet } from './sheets/PlayerActionSheet.js';
-import { RandomnessSheet } from './sheets/RandomnessSheet.js';
 import { SaveSetupSheet } from './sheets/SaveSetupSheet.js';
 import { TeamStyleSheet } from './sheets/TeamStyleSheet.js';
 import { TeamsBoard } from './TeamsBoard.js';
 import { TeamsFooter } from './TeamsFooter.js';
 import { TeamsHeader } from './TeamsHeader.js';
-import { describeMove, describeRepeat, describeShuffleResult } from './teamsMessages.js';
+import { describeMove } from './teamsMessages.js';
 import { useEditReport } from './useEditReport.js';
+import { useShuffle } from './useShuffle.js';
 
 /** The route's isRepeat says that Generate found no new teams. */
 export function TeamsScreen({ navigation, route }) {
   const isRepeatedDraw = route.params?.isRepeat;
   const setup = useAppState(selectShownSetup);
-  const { playHaptic } = useServices();
-  const { editSetup, shuffleTeams, undoSetupChange } = useActions();
+  const { editSetup, undoSetupChange } = useActions();
   const { openSheet, attemptAction } = useOverlays();
   const { highlightedIds, reportEdit } = useEditReport();
+  const { shuffleAndReport, openRandomness, reportRepeat } = useShuffle(reportEdit);
   const preferredView = useAppState((state) => state.settings.teamsView);
   const view = fitsPitch(setup) ? preferredView : 'list';
   const imageShare = useImageShare(setup, view);
@@ -45,27 +44,7 @@ export function TeamsScreen({ navigation, route }) {
       onReplace: openLatePlayer,
     });
 
-  function reportRepeat({ text, offersRandomness }, onShuffle) {
-    const onPress = () => openSheet(RandomnessSheet, { onShuffle });
-    reportEdit({ text, action: offersRandomness ? { label: 'Randomness', onPress } : undefined });
-  }
-
-  function shuffleAndReport() {
-    attemptAction(() => {
-      const result = shuffleTeams();
-      playHaptic();
-      if (result.isRepeat || !result.isChanged) {
-        reportRepeat(describeRepeat(result.setup, result), shuffleAndReport);
-      } else {
-        reportEdit({ text: null });
-        AccessibilityInfo.announceForAccessibility(describeShuffleResult(result.setup));
-      }
-    });
-  }
-
-  const reportRepeatedDraw = useEffectEvent(() =>
-    reportRepeat(describeRepeat(setup), shuffleAndReport),
-  );
+  const reportRepeatedDraw = useEffectEvent(() => reportRepeat(setup));
   useEffect(() => {
     if (isRepeatedDraw) reportRepeatedDraw();
   }, [isRepeatedDraw]);
@@ -112,7 +91,7 @@ export function TeamsScreen({ navigation, route }) {
             <TextButton
               label={`Randomness ${setup.randomness}%`}
               icon={SlidersHorizontalIcon}
-              onPress={() => openSheet(RandomnessSheet, { onShuffle: shuffleAndReport })}
+              onPress={openRandomness}
             />
           </Row>
         </ScreenScrollView>
