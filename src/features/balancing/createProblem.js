@@ -24,8 +24,8 @@ export function calculateScaledGap(teams, { referenceSize }) {
 }
 
 /** Converts validated arguments to the form that every generation step works on. */
-export function createProblem({ players, teamCount, randomness, maxNodeCount, ...rest }) {
-  const locks = rest.lockedTeamIndexByPlayerId;
+export function createProblem(input) {
+  const { players, teamCount, randomness, maxNodeCount, lockedTeamIndexByPlayerId: locks } = input;
   const sizeRule = calculateSizeRule(players.length, teamCount);
   const halfPointNoise = (randomness * MAX_NOISE_IN_POINTS) / (MAX_RANDOMNESS * RATING_STEP);
   const sortedPlayers = players
@@ -41,7 +41,8 @@ export function createProblem({ players, teamCount, randomness, maxNodeCount, ..
   const referenceSize = sizeRule.baseSize * Math.ceil(players.length / teamCount);
   const scaledHalfPoint = sizeRule.baseSize;
   // Teams of one size whose total does not divide evenly are at least one half point apart.
-  const hasRemainder = sizeRule.largerTeamCount === 0 && sumHalfPoints(sortedPlayers) % teamCount;
+  const hasRemainder =
+    sizeRule.largerTeamCount === 0 && sumHalfPoints(sortedPlayers) % teamCount > 0;
 
   return {
     players: sortedPlayers,

@@ -54,10 +54,11 @@ const isSplit = (value) =>
   Array.isArray(value) && value.length <= MAX_TEAM_COUNT && value.every(Array.isArray);
 
 /** Throws a TypeError or RangeError that names the first invalid argument of generateTeams. */
-export function validateArguments({ players, teamCount, recentSplits, getRandomNumber, ...rest }) {
+export function validateArguments(input) {
+  const { players, teamCount, randomness, recentSplits, getRandomNumber } = input;
   assertRange('teamCount', teamCount, MIN_TEAM_COUNT, MAX_TEAM_COUNT, 1);
-  assertRange('randomness', rest.randomness, 0, MAX_RANDOMNESS);
-  validateLocks(rest.lockedTeamIndexByPlayerId, validatePlayers(players, teamCount), teamCount);
+  assertRange('randomness', randomness, 0, MAX_RANDOMNESS);
+  validateLocks(input.lockedTeamIndexByPlayerId, validatePlayers(players, teamCount), teamCount);
   const isHistory = Array.isArray(recentSplits) && recentSplits.every(isSplit);
   assertType(isHistory, 'recentSplits', 'an array of splits', recentSplits);
   assertType(typeof getRandomNumber === 'function', 'getRandomNumber', 'callable', getRandomNumber);
