@@ -4,11 +4,16 @@ import { FONT_FILES } from '../src/theme/typography.js';
 
 const MAX_TAP_DISTANCE = 10;
 
-/** Makes CSS agree with the phone's layout engine, and the preview's switch with the native one. */
+/**
+ * Makes CSS agree with the phone's layout engine, and the preview's switch with the native one.
+ * A covered screen keeps its layout, as in the native stack; with `display: none`, FlashList would
+ * measure a row height of 0 and mount every row.
+ */
 const PREVIEW_CSS = `
   input, textarea { outline: none; min-width: 0; }
   [dir='auto'] { min-width: 0; }
   :has(> input[role='switch']) > div:nth-child(2) { background-color: white !important; }
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
 `;
 
 /**

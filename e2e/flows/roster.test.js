@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createRandom } from '../../src/features/random.js';
+import { createLargeRoster } from '../../test/createLargeData.js';
 import { installPreview } from '../support/installPreview.js';
 import { SAMPLE_PLAYERS } from '../support/sampleData.js';
 
@@ -61,6 +63,21 @@ test('the last row scrolls clear of a snackbar', async (context) => {
 
   const rowBox = await driver.findControl('checkbox', 'Zoë Janssen available').boundingBox();
   assert.ok(rowBox.y + rowBox.height <= undoBox.y);
+});
+
+test('a scrolled roster mounts no more rows while another screen covers it', async (context) => {
+  const players = createLargeRoster(300, createRandom(1), 22);
+  const driver = await openApp(context, { storedValues: { players } });
+  await driver.page.mouse.move(100, 400);
+  await driver.page.mouse.wheel(0, 3000);
+  await driver.page.waitForTimeout(500);
+  const countRows = () => driver.page.locator('[role=checkbox]').count();
+  const initialRowCount = await countRows();
+
+  await driver.tap('Make teams');
+  await driver.tap('Back');
+
+  assert.equal(await countRows(), initialRowCount);
 });
 
 test('a tap just too late for Undo does not reach the checkbox below', async (context) => {
