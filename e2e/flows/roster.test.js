@@ -80,6 +80,28 @@ test('a scrolled roster mounts no more rows while another screen covers it', asy
   assert.equal(await countRows(), initialRowCount);
 });
 
+test('the search field keeps its focus when the list returns to its top', async (context) => {
+  const driver = await openApp(context, { storedValues });
+  await driver.page.mouse.move(100, 400);
+  await driver.page.mouse.wheel(0, 300);
+  await driver.page.waitForTimeout(500);
+  const searchField = driver.findControl('textbox', 'Search players');
+
+  await searchField.pressSequentially('an', { delay: 400 });
+
+  assert.equal(await searchField.inputValue(), 'an');
+});
+
+test('the first row is as high as the others, so a reused row leaves no gap', async (context) => {
+  const driver = await openApp(context, { storedValues });
+
+  const heights = await driver.page
+    .getByRole('checkbox')
+    .evaluateAll((checkboxes) => checkboxes.map(({ parentElement }) => parentElement.offsetHeight));
+
+  assert.equal(heights[0], heights[1]);
+});
+
 test('a tap just too late for Undo does not reach the checkbox below', async (context) => {
   const driver = await openApp(context, { storedValues });
   await driver.swipeLeft(/^Ben Okafor,/, 200);

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { createContext, useContext, useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 // FlashList would otherwise keep the first visible row in place when a search changes the rows.
 const FREE_POSITION = { disabled: true };
@@ -39,7 +39,7 @@ export function RecyclingList({ scrollResetKey, ...props }) {
         CellRendererComponent={Cell}
         maintainVisibleContentPosition={FREE_POSITION}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         {...props}
       />
     </ListRefContext>

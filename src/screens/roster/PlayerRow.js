@@ -75,6 +75,7 @@ export function PlayerRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    minHeight: 50,
     backgroundColor: colors.card,
     borderColor: colors.cardBorder,
     borderBottomColor: colors.divider,
@@ -96,7 +97,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minHeight: 49,
     paddingVertical: spacing.xs,
     paddingLeft: spacing.md,
   },
